@@ -1,0 +1,5 @@
+export const en = {
+  appName: 'Goodthru',
+  common: {cancel: 'Cancel', done: 'Done'},
+  reminders: {channelName: 'Ticket reminders'},
+};

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+import {isDay, isTimeOfDay, type Day, type TimeOfDay} from './days';
+import {isCurrency} from './money/currencies';
+
+export const DaySchema = v.custom<Day>(isDay);
+
+export const TimeOfDaySchema = v.custom<TimeOfDay>(isTimeOfDay);
+
+export const CurrencySchema = v.pipe(v.string(), v.check(isCurrency));
+
+/** An instant as `toISOString` writes it. Having one spelling lets them compare as text. */
+export const TimestampSchema = v.pipe(
+  v.string(),
+  v.regex(
+    /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/,
+  ),
+);
+
+export const toTimestamp = (instant: number): string =>
+  new Date(instant).toISOString();

@@ -1,0 +1,6 @@
+import {createContext, useContext} from 'react';
+import {LIGHT_THEME, type Theme} from '@constants/theme';
+
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export const useTheme = (): Theme => useContext(ThemeContext);

@@ -1,0 +1,57 @@
+import type {Passage} from '../text/passages';
+import type {Candidate} from '../types';
+
+export interface Weighed<Value> {
+  value: Value;
+  weight: number;
+  passage: Passage;
+  excerpt: () => string;
+}
+
+const MOST_CANDIDATES = 8;
+const OUTDATED = 5;
+
+/** Words above a forward are hearsay, and an advert's money is nobody's yet. */
+export const weightOfPlace = ({isAdvert, message}: Passage): number =>
+  (isAdvert ? -8 : 0) + (message.isCoverNote ? -2 : 0);
+
+/** Whether an advert or small print stands between the heart of a mail and this passage. */
+export const isInFooter = (passage: Passage, heart?: Passage): boolean =>
+  passage.message === heart?.message && passage.section > heart.section;
+
+export const heaviestFirst = <Each extends {weight: number}>(
+  all: Each[],
+): Each[] => [...all].sort((a, b) => b.weight - a.weight);
+
+/** Those within `margin` of the heaviest, once the issuer's newest word has overruled the rest. */
+export function frontRunners<Each extends Weighed<unknown>>(
+  sure: Each[],
+  margin: number,
+): Each[] {
+  const newest = sure.reduce(
+    (age, {passage: {message}}) =>
+      message.isCoverNote ? age : Math.min(age, message.age),
+    Infinity,
+  );
+  const standing = ({weight, passage}: Each) =>
+    weight - (passage.message.age === newest ? 0 : OUTDATED);
+  const best = sure.reduce(
+    (most, each) => Math.max(most, standing(each)),
+    -Infinity,
+  );
+  return sure.filter(each => standing(each) >= best - margin);
+}
+
+/** The first few different values. */
+export function toCandidates<Value>(
+  ranked: Pick<Weighed<Value>, 'value' | 'excerpt'>[],
+  keyOf: (value: Value) => string,
+): Candidate<Value>[] {
+  const candidates = new Map<string, Candidate<Value>>();
+  for (const {value, excerpt} of ranked) {
+    if (candidates.size < MOST_CANDIDATES && !candidates.has(keyOf(value))) {
+      candidates.set(keyOf(value), {value, excerpt: excerpt()});
+    }
+  }
+  return [...candidates.values()];
+}

@@ -1,0 +1,23 @@
+import {anyOf, phrases} from './cueTable';
+
+/** The parts of a company, which are no part of its name. */
+export const DEPARTMENT =
+  anyOf(`team, crew, family, staff, department, desk, cent(?:er|re)(?<=(?:help|rebate|service|support|care) cent..),
+  (?:customer|guest|client|member|participant|passenger|consumer|account|rider) (?:care|services?|support|relations|experience|success|happiness),
+  support, help, helpdesk, returns, refunds, orders, receipts, billing, reservations, bookings,
+  notifications?, alerts, updates, news, newsletter, rewards, rebates?, (?:e-?)?gift ?cards?,
+  vouchers, box office, no-?reply, do[ -]?not[ -]?reply, info, sales, inc, llc, ltd, limited, pty, plc, gmbh`);
+
+export const CLOSING =
+  phrases(`regards, sincerely, faithfully, thanks, thank you, cheers,
+  best, warmly, wishes, greetings, love, yours, see you, happy \\w+, soon, take care`);
+
+/** Capitalised for reasons of their own, at either end of what may be a name. */
+export const COMMON_WORD =
+  anyOf(`your, you, you've, our, we, we've, i, it, this, that, the, a, an, my, and, of, &,
+  hi, hello, dear, hey, thanks, sorry, please, good, great, just, here's, heads, up, use, last, final, call, ps, fyi,
+  reminder, notice, note, alert, update, important, urgent, new, unused, remaining, available, total,
+  (?:e-?)?gift, (?:e-?)?credits?, (?:e-?)?vouchers?, cards?, certificate, balance, amount, value, order, return, refund,
+  rebate, account, flight, future, merchandise, promo\\w*, prepaid, digital, virtual, expir\\w+, valid, code, status,
+  store(?= credit|$)(?<!\\w store), travel(?= credit| voucher| funds?), health ?care, health(?= fsa), dependent care, limited purpose,
+  flexible spending, fsa, hsa, hra, [a-z]{3}(?<=usd|eur|gbp|cad|aud)`);

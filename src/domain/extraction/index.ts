@@ -1,0 +1,55 @@
+import {fail, succeed, type Result} from '../result';
+import {fitsLength} from '../text';
+import {chooseExpiry} from './choose/expiry';
+import {chooseKind} from './choose/kind';
+import {chooseMerchant} from './choose/merchant';
+import {chooseMoney} from './choose/money';
+import {weighDeadlines} from './choose/weighDeadlines';
+import {findAmounts} from './find/amounts';
+import {orderOfLocale, orderShownBy} from './find/dateOrder';
+import {findDates} from './find/dates';
+import {splitMessages} from './text/messages';
+import {splitPassages} from './text/passages';
+import {tidy} from './text/tidy';
+import type {Extraction, ExtractionContext} from './types';
+
+export type {
+  Candidate,
+  Extraction,
+  ExtractionContext,
+  Finding,
+  FoundDay,
+} from './types';
+
+export const MAX_EMAIL_LENGTH = 200_000;
+
+/** Reads the amount, deadline, merchant and kind from a pasted email. See docs/extraction.md. */
+export function extract(
+  text: string,
+  {today, locale, deviceCurrency}: ExtractionContext,
+): Result<Extraction, 'tooLong'> {
+  if (!fitsLength(text, MAX_EMAIL_LENGTH)) {
+    return fail('tooLong');
+  }
+  const plain = tidy(text);
+  const messages = splitMessages(plain);
+  const thread = messages.map(message => ({
+    message,
+    own: splitPassages(message),
+  }));
+  const passages = thread.flatMap(({own}) => own);
+
+  const kind = chooseKind(passages);
+  const money = chooseMoney(findAmounts(passages, plain, deviceCurrency), kind);
+  const order = orderShownBy(plain) ?? orderOfLocale(locale);
+  const deadlines = thread.flatMap(({message, own}) =>
+    weighDeadlines(own, findDates(message, own, today, order), kind, today),
+  );
+  const expiry = chooseExpiry(deadlines, passages, money, today);
+  return succeed({
+    money: money.finding,
+    expiry: kind ? expiry : {...expiry, chosen: null},
+    merchant: chooseMerchant(messages, passages, money.own[0]?.message),
+    kind,
+  });
+}

@@ -1,0 +1,50 @@
+import {MONTH} from '../cues/calendarWords';
+import {JOINING_WORDS} from '../cues/layoutCues';
+
+const RULE = /^[-=~#+.·•─━═\s]*$/;
+const STARTS_ITEM =
+  /^(?:[-•・·] |\d\d?[.)] [A-Z]|[A-Z][^:.,\d]{1,30}:(?:\s|$))|\t/;
+const PROSE = /^(?:[^ \t]+ ){5}[^\t]*$/;
+const SPLIT_VALUE = new RegExp(
+  `(?:\\b${MONTH}\\.?(?: \\d\\d?(?:st|nd|rd|th)?,?)?\\n\\d|(?:^| )\\d\\d?(?:st|nd|rd|th)?\\n${MONTH}\\b|^[$€£]\\n\\d)`,
+  'i',
+);
+const SEAM = 16;
+
+function runsOn(line: string, next: string): boolean {
+  const end = line.slice(-SEAM);
+  if (SPLIT_VALUE.test(`${end}\n${next.slice(0, SEAM)}`)) {
+    return true;
+  }
+  if (/[.!?:]$/.test(end) || STARTS_ITEM.test(next)) {
+    return false;
+  }
+  const lastWord = end.slice(end.lastIndexOf(' ') + 1);
+  const [firstWord = ''] = next.split(' ', 1);
+  return (
+    PROSE.test(line) ||
+    (line.includes(' ') &&
+      (/^[a-z]/.test(next) ||
+        JOINING_WORDS.has(lastWord.toUpperCase()) ||
+        JOINING_WORDS.has(firstWord)))
+  );
+}
+
+/** Groups lines into paragraphs, and joins those that a mail program wrapped. */
+export function unwrap(lines: string[]): string[][] {
+  const paragraphs: string[][] = [];
+  let paragraph: string[] = [];
+  lines.forEach((line, at) => {
+    if (RULE.test(line)) {
+      paragraph = [];
+    } else if (paragraph.length === 0) {
+      paragraph.push(line);
+      paragraphs.push(paragraph);
+    } else {
+      paragraph.push(
+        runsOn(lines[at - 1] ?? '', line) ? `${paragraph.pop()} ${line}` : line,
+      );
+    }
+  });
+  return paragraphs;
+}

@@ -1,4 +1,5 @@
 import type {Day, TimeOfDay} from '@domain/days';
+import type {Moment} from '@domain/reminders/upcoming';
 
 /** Instants are milliseconds since 1970. Days and times are in the phone's zone of the moment. */
 export interface Clock {
@@ -8,3 +9,9 @@ export interface Clock {
   /** A time that daylight saving skips moves forward; one that it repeats is the first. */
   instantOf(day: Day, time: TimeOfDay): number;
 }
+
+export const momentOf = (clock: Clock): Moment => ({
+  now: clock.now(),
+  today: clock.today(),
+  instantOf: clock.instantOf,
+});

@@ -1,0 +1,17 @@
+import {strings} from '@constants/languages';
+import {formatMoney} from '@domain/money/formatMoney';
+import type {PlanInput} from '@domain/reminders/plan';
+import {DAYS_BEFORE} from '@domain/reminders/reminder';
+
+/** A lock screen may show these, so the note and reference code stay out. */
+export const reminderWording = (locale: string): PlanInput['wording'] => ({
+  reminder: ({kind, title, merchant, amountMinor, currency}, offset) => ({
+    title: strings.reminders.headline(
+      formatMoney({amountMinor, currency}, locale),
+      kind,
+      DAYS_BEFORE[offset],
+    ),
+    body: merchant ? `${title} · ${merchant}` : title,
+  }),
+  notice: strings.reminders.notice,
+});

@@ -1,0 +1,3 @@
+export * from './SearchField';
+export * from './SelectField';
+export * from './TextField';

@@ -1,0 +1,4 @@
+export * from './ChoiceSheet';
+export * from './ConfirmSheet';
+export * from './ShareCard';
+export * from './Sheet';

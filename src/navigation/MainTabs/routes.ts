@@ -1,0 +1,5 @@
+export type TabRoutes = {
+  Ledger: undefined;
+  Unclaimed: undefined;
+  Settings: undefined;
+};

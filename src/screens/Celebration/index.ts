@@ -1,0 +1,2 @@
+export * from './Celebration';
+export type {CelebrationParams} from './useCelebration';

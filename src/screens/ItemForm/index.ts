@@ -1,0 +1,2 @@
+export * from './EditItem';
+export * from './NewItem';

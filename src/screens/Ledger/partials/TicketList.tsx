@@ -1,0 +1,81 @@
+import {memo, useCallback, type ReactNode} from 'react';
+import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
+import {Placard} from '@components/molecules';
+import {pageStyles} from '@components/templates';
+import {strings} from '@constants/languages';
+import {GUTTER, layout} from '@constants/theme';
+import type {Item} from '@domain/items/item';
+import {useAppNavigation} from '../../shared/useAppNavigation';
+import {useDeleteItem} from '../../shared/useDeleteItem';
+import {EmptyLedger} from './EmptyLedger';
+import {LedgerBanners} from './LedgerBanners';
+import {MoneyAtRisk} from './MoneyAtRisk';
+import {TicketRow} from './TicketRow';
+
+interface TicketListProps {
+  rows: readonly Item[];
+  isEmpty: boolean;
+  isSearching: boolean;
+  onRescue(item: Item): void;
+}
+
+function TicketListView({
+  rows,
+  isEmpty,
+  isSearching,
+  onRescue,
+}: TicketListProps): ReactNode {
+  const navigation = useAppNavigation();
+  const deleteItem = useDeleteItem();
+  const openItem = useCallback(
+    ({id}: Item) => navigation.navigate('ItemDetail', {itemId: id}),
+    [navigation],
+  );
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    ({item}) => (
+      <TicketRow
+        item={item}
+        onOpen={openItem}
+        onRescue={onRescue}
+        onDelete={deleteItem}
+      />
+    ),
+    [openItem, onRescue, deleteItem],
+  );
+
+  return (
+    <FlatList
+      data={rows}
+      renderItem={renderRow}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.list, pageStyles.aboveTabBar]}
+      ListHeaderComponent={
+        <View style={[layout.stack, styles.header]}>
+          <MoneyAtRisk isBrief={isSearching} />
+          {!isSearching && <LedgerBanners />}
+        </View>
+      }
+      ListEmptyComponent={
+        isEmpty ? (
+          <EmptyLedger />
+        ) : (
+          <Placard
+            icon="magnify"
+            title={strings.ledger.noMatch}
+            body={strings.ledger.searchAdvice}
+          />
+        )
+      }
+    />
+  );
+}
+
+export const TicketList = memo(TicketListView);
+
+const styles = StyleSheet.create({
+  list: {paddingHorizontal: GUTTER},
+  header: {marginBottom: 12},
+});

@@ -4,12 +4,14 @@ import {chooseExpiry} from './choose/expiry';
 import {chooseKind} from './choose/kind';
 import {chooseMerchant} from './choose/merchant';
 import {chooseMoney} from './choose/money';
+import {weighAmounts} from './choose/weighAmounts';
 import {weighDeadlines} from './choose/weighDeadlines';
 import {findAmounts} from './find/amounts';
 import {orderOfLocale, orderShownBy} from './find/dateOrder';
 import {findDates} from './find/dates';
 import {splitMessages} from './text/messages';
 import {splitPassages} from './text/passages';
+import {skim} from './text/skim';
 import {tidy} from './text/tidy';
 import type {Extraction, ExtractionContext} from './types';
 
@@ -31,25 +33,34 @@ export function extract(
   if (!fitsLength(text, MAX_EMAIL_LENGTH)) {
     return fail('tooLong');
   }
-  const plain = tidy(text);
-  const messages = splitMessages(plain);
+
+  const messages = skim(splitMessages(tidy(text)));
+  const plain = messages
+    .flatMap(({sent, subject, lines}) => [sent, subject, lines.join('\n')])
+    .join('\n');
   const thread = messages.map(message => ({
     message,
     own: splitPassages(message),
   }));
   const passages = thread.flatMap(({own}) => own);
 
-  const kind = chooseKind(passages);
-  const money = chooseMoney(findAmounts(passages, plain, deviceCurrency), kind);
+  const topic = chooseKind(passages);
+  const kind = topic === 'none' || topic === 'unknown' ? 'other' : topic;
+  const money = chooseMoney(
+    weighAmounts(findAmounts(passages, plain, deviceCurrency), kind),
+  );
   const order = orderShownBy(plain) ?? orderOfLocale(locale);
   const deadlines = thread.flatMap(({message, own}) =>
     weighDeadlines(own, findDates(message, own, today, order), kind, today),
   );
   const expiry = chooseExpiry(deadlines, passages, money, today);
+  // Words alone don't make a holding: an advert speaks of gift cards too.
+  const found = [money.finding, expiry].filter(({chosen}) => chosen).length;
+  const isHeld = topic !== 'none' && found >= (topic === 'unknown' ? 2 : 1);
   return succeed({
-    money: money.finding,
-    expiry: kind ? expiry : {...expiry, chosen: null},
+    money: isHeld ? money.finding : {...money.finding, chosen: null},
+    expiry: isHeld ? expiry : {...expiry, chosen: null},
     merchant: chooseMerchant(messages, passages, money.own[0]?.message),
-    kind,
+    kind: isHeld ? kind : null,
   });
 }

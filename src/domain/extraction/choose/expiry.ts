@@ -1,18 +1,27 @@
-import type {Day} from '../../days';
+import {daysBetween, type Day} from '../../days';
 import {compareText} from '../../text';
 import {NEVER_ENDS} from '../cues/deadlineCues';
 import type {Passage} from '../text/passages';
 import type {Finding, FoundDay} from '../types';
 import type {MoneyChoice} from './money';
-import {frontRunners, heaviestFirst, isInFooter, toCandidates} from './ranking';
+import {
+  frontRunners,
+  heaviestFirst,
+  isInFooter,
+  reweigh,
+  toCandidates,
+} from './ranking';
 import type {Deadline} from './weighDeadlines';
 
 const SURE = 4;
+const POSSIBLE = 3;
 const IN_THE_RUNNING = 3;
 const CLOSE_CALL = 1;
+const ROUNDING_DAYS = 7;
 const WEIGHTS = {
   samePassage: 1,
-  sameParagraph: 1,
+  sameParagraph: 0.5,
+
   withPrice: -2,
   footer: -1.5,
   neverEnds: -6,
@@ -56,11 +65,29 @@ function standsWith(others: Passage[], {own}: MoneyChoice) {
     );
 }
 
-const reweigh = (
-  deadlines: Deadline[],
-  change: (deadline: Deadline) => number,
-): Deadline[] =>
-  deadlines.map(each => ({...each, weight: each.weight + change(each)}));
+/** A bare "by May 1" will do when it is the only one, and away from prices and footers. */
+function sureAmong(ranked: Deadline[], money: MoneyChoice): Deadline[] {
+  const sure = ranked.filter(({weight}) => weight >= SURE);
+  const isPrices = standsWith(money.prices, money);
+  const possible = ranked.filter(
+    each =>
+      each.weight >= POSSIBLE &&
+      !each.isCounted &&
+      !isPrices(each) &&
+      !isInFooter(each.passage, money.own[0]),
+  );
+  return sure.length === 0 && possible.length === 1 && money.own.length > 0
+    ? possible
+    : sure;
+}
+
+/** "For 12 months, until May 1": the issuer's own date beats our count. */
+const restates = (counted: Deadline, stated: Deadline): boolean =>
+  counted.isCounted === true &&
+  (counted.passage.paragraph === stated.passage.paragraph ||
+    stated.weight >= counted.weight - CLOSE_CALL ||
+    Math.abs(daysBetween(counted.value.day, stated.value.day)) <=
+      ROUNDING_DAYS);
 
 function chooseAmong(
   sure: Deadline[],
@@ -69,9 +96,12 @@ function chooseAmong(
 ): Deadline | undefined {
   const isRivals = standsWith(money.rivals, money);
   const isPrices = standsWith(money.prices, money);
+  const hasBookBy = sure.some(
+    each => !each.isTravelBy && each.weight >= SURE + CLOSE_CALL,
+  );
   const fitting = reweigh(
     prefer(
-      prefer(sure, each => !each.isTravelBy),
+      sure.filter(each => !(each.isTravelBy && hasBookBy)),
       each => !isRivals(each),
     ),
     each =>
@@ -82,11 +112,17 @@ function chooseAmong(
     frontRunners(fitting, IN_THE_RUNNING),
     each => each.value.day >= today,
   );
-  const stated = prefer(ahead, each => !each.isCounted);
+  const [stated] = heaviestFirst(ahead.filter(each => !each.isCounted));
+  const closest = heaviestFirst(
+    frontRunners(
+      ahead.filter(each => !stated || !restates(each, stated)),
+      CLOSE_CALL,
+    ),
+  );
   // Of two deadlines that both hold, the earlier is the one to act by.
-  return frontRunners(stated, CLOSE_CALL).sort((a, b) =>
-    compareText(a.value.day, b.value.day),
-  )[0];
+  return closest
+    .filter(each => each.isDuty || each.weight === closest[0]?.weight)
+    .sort((a, b) => compareText(a.value.day, b.value.day))[0];
 }
 
 export function chooseExpiry(
@@ -107,8 +143,9 @@ export function chooseExpiry(
     ),
   );
   const isRivals = standsWith(money.rivals, money);
-  const sure = ranked.filter(
-    each => each.weight >= SURE && !(neverEnds && isRivals(each)),
+  const sure = sureAmong(
+    ranked.filter(each => !(neverEnds && isRivals(each))),
+    money,
   );
   const chosen = chooseAmong(sure, money, today);
   return {

@@ -1,4 +1,4 @@
-import type {Kind} from '../../items/item';
+import {KINDS, type Kind} from '../../items/item';
 import type {CueTable} from '../cues/cueTable';
 import {DISCLAIMER, TOPICS, TRADES, type Topic} from '../cues/kindCues';
 import type {Passage} from '../text/passages';
@@ -6,17 +6,18 @@ import type {Passage} from '../text/passages';
 /** A mail says what it is about early on, so each vote counts less than the last. */
 const FADING = 0.8;
 const MOST_VOTERS = 12;
+const PASSING_MENTION = 1.5;
 
 function vote<Role extends string>(
-  passages: Passage[],
+  passages: Pick<Passage, 'text' | 'isAdvert'>[],
   table: CueTable<Role>,
 ): Map<Role, number> {
   const votes = new Map<Role, number>();
   let voters = 0;
   for (const {text, isAdvert} of passages) {
-    const cues = isAdvert ? [] : table.allIn(text);
+    const cues = isAdvert ? [] : table.allIn(text.replace(DISCLAIMER, ''));
     if (cues.length > 0) {
-      const share = FADING ** voters * (DISCLAIMER.occurIn(text) ? 0.1 : 1);
+      const share = FADING ** voters;
       new Set(cues).forEach(({role, weight}) =>
         votes.set(role, (votes.get(role) ?? 0) + weight * share),
       );
@@ -29,28 +30,41 @@ function vote<Role extends string>(
   return votes;
 }
 
-const winnerOf = <Role>(
+function winnerOf<const Role>(
   votes: Iterable<[Role, number]>,
-): [Role, number] | undefined => [...votes].sort((a, b) => b[1] - a[1])[0];
+): [Role?, number?] {
+  return (
+    [...votes]
+      .filter(([, count]) => count > 0)
+      .sort((a, b) => b[1] - a[1])[0] ?? []
+  );
+}
 
-const isNamedHolding = (entry: [Topic, number]): entry is [Kind, number] =>
-  !['none', 'unnamed', 'return_window'].includes(entry[0]) && entry[1] >= 1;
+function kindOfTrade(passages: Passage[]): Kind {
+  const sender =
+    passages.find(({message}) => !message.isHearsay)?.message.sender ?? '';
+  const [kind = 'other'] = winnerOf(
+    vote([{text: sender, isAdvert: false}, ...passages], TRADES),
+  );
+  return kind;
+}
 
-/** Null when the text is about no money that the reader holds. */
-export function chooseKind(passages: Passage[]): Kind | null {
+/** `none` is a text about money that the reader doesn't hold; `unknown` gives no sign either way. */
+export function chooseKind(passages: Passage[]): Kind | 'none' | 'unknown' {
   const votes = vote(passages, TOPICS);
-  const [named, namedVotes = 0] =
-    winnerOf([...votes].filter(isNamedHolding)) ?? [];
-  const [topic, most = 0] =
-    winnerOf<Topic>([
-      ['unnamed', namedVotes + (votes.get('unnamed') ?? 0)],
-      ['return_window', votes.get('return_window') ?? 0],
-      ['none', votes.get('none') ?? 0],
-    ]) ?? [];
-  if (most === 0 || topic === 'none') {
-    return null;
+  const count = (topic: Topic) => votes.get(topic) ?? 0;
+  const [named, namedCount = 0] = winnerOf(
+    KINDS.filter(kind => kind !== 'return_window').map(
+      (kind): [Kind, number] => [kind, count(kind)],
+    ),
+  );
+  const [topic = 'unknown'] = winnerOf([
+    ['held', namedCount + count('unnamed')],
+    ['return_window', count('return_window')],
+    ['none', count('none') - count('granted')],
+  ]);
+  if (topic !== 'held') {
+    return topic;
   }
-  return topic === 'return_window'
-    ? topic
-    : (named ?? winnerOf(vote(passages, TRADES))?.[0] ?? 'other');
+  return named && namedCount >= PASSING_MENTION ? named : kindOfTrade(passages);
 }

@@ -1,11 +1,8 @@
-import {MAX_LENGTH} from '../../items/item';
-import {memoizeLast} from '../../memoize';
 import {cutToLength} from '../../text';
-import {MONTH, WEEKDAY} from '../cues/calendarWords';
-import {CLOSING, COMMON_WORD, DEPARTMENT} from '../cues/merchantCues';
-import {HELD} from '../cues/moneyWords';
-import {excerptOf, spanOf} from '../find/mention';
-import {allMatches} from '../text/allMatches';
+import {weightOf} from '../cues/cueTable';
+import {AFTER_NAME, BEFORE_NAME, CLOSING} from '../cues/merchantCues';
+import {excerptOf, type Span} from '../find/mention';
+import {companyIn, findNames, type WrittenName} from '../find/names';
 import type {Message} from '../text/messages';
 import type {Passage} from '../text/passages';
 import type {Finding} from '../types';
@@ -13,129 +10,93 @@ import {heaviestFirst, toCandidates, type Weighed} from './ranking';
 
 type Name = Omit<Weighed<string>, 'passage'>;
 
-const WEIGHTS = {
-  sender: 20,
-  otherSender: 2,
-  department: 6,
-  signOff: 4,
-  firstName: 1,
-  copyright: 6,
-  issuer: 4,
-  preposition: 2,
-  line: 2,
-};
 const SURE = 3;
-/** Names stand at the top and the bottom, so a long text's middle is skipped. */
-const PASSAGES_AT_EACH_END = 30;
+const WEIGHTS = {
+  department: 6,
+  signOff: 2,
+  belowSigner: 1,
+  letterhead: 2,
+  prefix: 3,
+  severalWords: 1,
+};
+const NEARBY = 40;
+const LONGEST_EXCERPT = 80;
+/** Names stand at the top and the bottom. With a sender, they are only other choices. */
+const PASSAGES_AT_EACH_END = {withSender: 3, without: 30};
 
-const WORD = "[A-ZÀ-Þ][A-Za-zÀ-ž\\d'-]{0,30}";
-const NAME = new RegExp(
-  `(?<![\\w$'-])${WORD}(?: (?:[&+] |and |of |de |la )?${WORD}){0,7}(?:(?<= Co| Bros)\\.)?`,
-  'g',
-);
+const keyOf = (name: string): string => name.toLowerCase();
 
-const patterns = memoizeLast(() => ({
-  department: new RegExp(
-    `^(?:(?:the|your|team|${DEPARTMENT})(?:\\W+|$))+|(?:[ ,|:-]+${DEPARTMENT}\\.?)+$`,
-    'gi',
-  ),
-  common: new RegExp(
-    `^(?:(?:${COMMON_WORD}|${MONTH}|${WEEKDAY})(?: |$))+|(?: (?:store|travel)(?= )| ${COMMON_WORD}| \\S*\\d\\S*)+$`,
-    'gi',
-  ),
-  issuerBefore: new RegExp(
-    `(?:${HELD}|balance|order|purchase|account|shopping|flying|spend|use) (?:at|with|from|for|to) $|(?:issued by|administered by|choosing|flying) $`,
-    'i',
-  ),
-  issuerAfter: new RegExp(
-    `^(?:'s)? (?:\\S+ ){0,2}(?:${HELD}|balance|order|purchase|account|return|reminder|receipt)\\b|^ (?:has |have )?(?:added|issued|credited|owes|approved)`,
-    'i',
-  ),
-}));
+const isClosing = (line?: Passage): boolean =>
+  line !== undefined && line.text.length < NEARBY && CLOSING.occurIn(line.text);
 
-/** "Ann at The Alder Books Team via Mailer" is Alder Books. */
-function companyIn(name: string): string {
-  const company = name
-    .replace(/<.*|\S+@\S+|mailto:|"| via .*/gi, '')
-    .replace(/^[^()]*\((.+)\)\s*$/, '$1')
-    .replace(/^(?:\S+ ){1,3}(?:at|from|@) /, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(patterns().department, '');
-  return cutToLength(company, MAX_LENGTH.merchant).trim();
-}
-
-function weighName(
-  passage: Passage,
-  written: string,
-  name: string,
-  start: number,
+/** A name on a line of its own is a letterhead, a sign-off or a mere heading. */
+function weighLine(
+  {text, previous, next}: Passage,
+  {inFull}: WrittenName,
 ): number {
-  const {text, previous} = passage;
-  const before = text.slice(Math.max(start - 40, 0), start);
-  const after = text.slice(start + name.length, start + name.length + 40);
-  if (/(?:©|\(c\)|copyright)[\d -]*$/i.test(before)) {
-    return WEIGHTS.copyright;
-  }
-  if (text.replace(/^[- ]+|[.!]$/g, '').length <= written.length) {
-    if (
-      (companyIn(written) !== written && !/^your /i.test(written)) ||
-      / team$/i.test(written)
-    ) {
-      return WEIGHTS.department;
-    }
-    const isSigned =
-      text.startsWith('-') ||
-      [previous, previous?.previous].some(
-        line =>
-          line &&
-          line.text.length < 40 &&
-          ((line.text.endsWith(',') &&
-            !/^(?:hi|hello|dear)/i.test(line.text)) ||
-            CLOSING.occurIn(line.text)),
-      );
-    if (isSigned) {
-      return name.includes(' ')
-        ? WEIGHTS.signOff + (previous?.text.endsWith(',') ? 0 : 1)
-        : WEIGHTS.firstName;
-    }
-    return !previous || !passage.next
-      ? WEIGHTS.line + Number(name.includes(' '))
-      : 0;
-  }
-  if (/^ team\b/i.test(after) || / team$/i.test(written)) {
+  if (companyIn(inFull) !== inFull.replace(/^your /i, '')) {
     return WEIGHTS.department;
   }
-  if (
-    patterns().issuerBefore.test(before) ||
-    (patterns().issuerAfter.test(after) &&
-      (start > 0 || /^ ha/.test(after) || name.includes(' '))) ||
-    (!previous && start === 0 && after.startsWith(':'))
-  ) {
-    return WEIGHTS.issuer;
+  if (text.startsWith('-') || isClosing(previous)) {
+    return WEIGHTS.signOff;
   }
-  return /(?:\b(?:at|with|from|your)|-) $/i.test(before)
-    ? WEIGHTS.preposition + Number(name.includes(' '))
-    : 0;
+  if (
+    isClosing(previous?.previous) ||
+    isClosing(previous?.previous?.previous)
+  ) {
+    return WEIGHTS.signOff + WEIGHTS.belowSigner;
+  }
+  return previous && next ? 0 : WEIGHTS.letterhead;
 }
 
-function namesIn(passage: Passage): Name[] {
-  const text = passage.text.slice(0, 400);
-  return allMatches(NAME, text).flatMap(match => {
-    const value = companyIn(match[0].replace(patterns().common, ''));
-    const weight =
-      value.length < 2
-        ? 0
-        : weighName(
-            passage,
-            match[0],
-            value,
-            match.index + match[0].indexOf(value),
-          );
+function weighInSentence(
+  {text, previous}: Passage,
+  {start, end}: Span<WrittenName>,
+): number {
+  return Math.max(
+    weightOf(
+      BEFORE_NAME.lastIn(text.slice(Math.max(start - NEARBY, 0), start)),
+    ),
+    weightOf(
+      AFTER_NAME.firstIn(
+        text.slice(end, end + NEARBY).replace(/^'s|[,:.] .*/, ''),
+      ),
+    ) - Number(start === 0),
+    // As a text message begins.
+    !previous && start === 0 && text[end] === ':' ? WEIGHTS.prefix : 0,
+  );
+}
+
+const namesIn = (passage: Passage): Name[] =>
+  findNames(passage.text).flatMap(span => {
+    const {name, inFull} = span.value;
+    const isWholeLine =
+      passage.text.replace(/^[- ]+|[.!]$/g, '').length <= inFull.length;
+    const weight = isWholeLine
+      ? weighLine(passage, span.value)
+      : weighInSentence(passage, span);
     return weight > 0
-      ? {value, weight, excerpt: () => excerptOf(text, spanOf(match, value))}
+      ? {
+          value: name,
+          weight: weight + (name.includes(' ') ? WEIGHTS.severalWords : 0),
+          excerpt: () => excerptOf(passage.text, span),
+        }
       : [];
   });
+
+/** A name weighs as much as all of its mentions together. */
+function namesInBody(passages: Passage[], reach: number): Name[] {
+  const totals = new Map<string, Name>();
+  for (const name of passages
+    .filter((_, at) => at < reach || at >= passages.length - reach)
+    .flatMap(namesIn)) {
+    const known = totals.get(keyOf(name.value));
+    totals.set(
+      keyOf(name.value),
+      known ? {...known, weight: known.weight + name.weight} : name,
+    );
+  }
+  return heaviestFirst([...totals.values()]);
 }
 
 /** `source` is the message that gave the amount. */
@@ -144,44 +105,23 @@ export function chooseMerchant(
   passages: Passage[],
   source?: Message,
 ): Finding<string> {
-  const originals = messages.filter(
-    ({isCoverNote, sender}) => !isCoverNote && sender !== '',
-  );
-  const issuer = source && originals.includes(source) ? source : originals[0];
-  const senders = [...(issuer ? [issuer] : []), ...originals.slice(0, 4)].map(
-    message => ({
-      value: companyIn(message.sender),
-      weight: message === issuer ? WEIGHTS.sender : WEIGHTS.otherSender,
-      excerpt: () => cutToLength(message.sender, 80),
-    }),
-  );
-  const named = passages
-    .filter(
-      (_, at) =>
-        at < PASSAGES_AT_EACH_END ||
-        at >= passages.length - PASSAGES_AT_EACH_END,
-    )
-    .flatMap(namesIn);
-  const totals = new Map<string, number>();
-  named.forEach(({value, weight}) =>
-    totals.set(
-      value.toLowerCase(),
-      (totals.get(value.toLowerCase()) ?? 0) + weight,
-    ),
-  );
-  const ranked = [
-    ...senders.slice(0, 1),
-    ...heaviestFirst([
-      ...named.map(name => ({
-        ...name,
-        weight: totals.get(name.value.toLowerCase()) ?? 0,
-      })),
-      ...senders.slice(1),
-    ]),
-  ].filter(({value}) => value !== '');
+  const sender =
+    [source, ...messages].find(message => message?.sender && !message.isHearsay)
+      ?.sender ?? '';
+  const company = companyIn(sender);
+  const ranked = company
+    ? [
+        {
+          value: company,
+          weight: SURE,
+          excerpt: () => cutToLength(sender, LONGEST_EXCERPT),
+        },
+        ...namesInBody(passages, PASSAGES_AT_EACH_END.withSender),
+      ]
+    : namesInBody(passages, PASSAGES_AT_EACH_END.without);
   const [best] = ranked;
   return {
     chosen: best && best.weight >= SURE ? best.value : null,
-    candidates: toCandidates(ranked, name => name.toLowerCase()),
+    candidates: toCandidates(ranked, keyOf),
   };
 }

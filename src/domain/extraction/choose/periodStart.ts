@@ -1,5 +1,6 @@
 import type {Day} from '../../days';
 import type {Kind} from '../../items/item';
+import {NAMES_HOLDING} from '../cues/amountCues';
 import {GRACE} from '../cues/deadlineCues';
 import {
   DELIVERED,
@@ -17,7 +18,8 @@ export type PeriodStart = Day | 'mail' | 'unknown';
 
 const NAMES_START =
   /^[^.;]{0,40}?\b(?:from|of|after|following|since|starting|beginning|starts|begins)\b(.{0,60})/i;
-const COUNTS_DOWN = /\b(?:in|next|another|only|just) $/i;
+const COUNTS_DOWN =
+  /\b(?:in|next|another|only|just) $|\b(?:label|authori[sz]ation|rma)\b/i;
 const COUNTED_DOWN = /^ (?:left|remaining|to go)/i;
 const POINTS_BACK = /^ (?:that|this|then)\b/i;
 
@@ -27,7 +29,11 @@ const STAND_INS: Partial<Record<StartEvent, StartEvent[]>> = {
   purchase: ['purchase', 'issue'],
 };
 
-function usualStarts(kind: Kind | null): StartEvent[] {
+const eventOn = ({before, after}: Mention<unknown>): StartEvent | undefined =>
+  (START_EVENTS.lastIn(before) ?? START_EVENTS.firstIn(after))?.role ??
+  (NAMES_HOLDING.occurIn(before) ? 'issue' : undefined);
+
+function usualStarts(kind: Kind): StartEvent[] {
   if (kind === 'return_window') {
     return ['delivery', 'purchase'];
   }
@@ -38,16 +44,19 @@ function usualStarts(kind: Kind | null): StartEvent[] {
 export function periodStarts(
   passages: Passage[],
   {dates}: MessageDates,
-  kind: Kind | null,
+  kind: Kind,
+  today: Day,
 ): (period: Mention<Period>) => PeriodStart {
   const eventDays = new Map<StartEvent | undefined, Day>();
   const datesByPassage = new Map<Passage, MessageDates['dates']>();
   for (const date of dates) {
-    const event = START_EVENTS.lastIn(date.before)?.role;
+    const event = eventOn(date);
     if (
       !eventDays.has(event) &&
       !date.passage.isAdvert &&
-      (event === 'planEnd' || !NOT_YET.occurIn(date.before))
+      (event === 'planEnd' ||
+        event === 'travel' ||
+        (date.value.day <= today && !NOT_YET.occurIn(date.before)))
     ) {
       eventDays.set(event, date.value.day);
     }
@@ -69,10 +78,15 @@ export function periodStarts(
     const events = (event === 'issue' && kind === 'store_credit'
       ? undefined
       : STAND_INS[event]) ?? [event];
-    // A till receipt prints its date with no label.
+    // A till receipt or a delivery notice often gives its day with no label.
     return (
-      dayOfAny(event === 'purchase' ? [...events, undefined] : events) ??
-      (isThisMail ? 'mail' : 'unknown')
+      dayOfAny(
+        event === 'purchase' ||
+          event === 'shipping' ||
+          (event === 'delivery' && isDelivered)
+          ? [...events, undefined]
+          : events,
+      ) ?? (isThisMail ? 'mail' : 'unknown')
     );
   }
 

@@ -9,15 +9,20 @@ export interface Weighed<Value> {
 }
 
 const MOST_CANDIDATES = 8;
-const OUTDATED = 5;
+const OUTDATED = 8;
 
-/** Words above a forward are hearsay, and an advert's money is nobody's yet. */
+/** Hearsay counts for less, and an advert's money is nobody's yet. */
 export const weightOfPlace = ({isAdvert, message}: Passage): number =>
-  (isAdvert ? -8 : 0) + (message.isCoverNote ? -2 : 0);
+  (isAdvert ? -8 : 0) + (message.isHearsay ? -2 : 0);
 
 /** Whether an advert or small print stands between the heart of a mail and this passage. */
 export const isInFooter = (passage: Passage, heart?: Passage): boolean =>
   passage.message === heart?.message && passage.section > heart.section;
+
+export const reweigh = <Each extends {weight: number}>(
+  all: Each[],
+  change: (each: Each) => number,
+): Each[] => all.map(each => ({...each, weight: each.weight + change(each)}));
 
 export const heaviestFirst = <Each extends {weight: number}>(
   all: Each[],
@@ -30,7 +35,7 @@ export function frontRunners<Each extends Weighed<unknown>>(
 ): Each[] {
   const newest = sure.reduce(
     (age, {passage: {message}}) =>
-      message.isCoverNote ? age : Math.min(age, message.age),
+      message.isHearsay ? age : Math.min(age, message.age),
     Infinity,
   );
   const standing = ({weight, passage}: Each) =>

@@ -20,7 +20,7 @@ const BOUND_BEFORE: AmountCue = {
   reach: 0,
   words: `over, above, under, below, up to, from, at least, (?:more|less) than,
     exceed\\w*, as much as, (?<!to )spend, save, every, not, instead of,
-    rather than, in place of, less, minus, about, around, out of, orders of`,
+    rather than, in place of, less, minus, about, around, out of, orders of, (?<=\\()worth(?<=^ \\(worth)`,
 };
 
 const FEE_BEFORE: AmountCue = {
@@ -30,13 +30,13 @@ const FEE_BEFORE: AmountCue = {
   words: `(?:balance|amount|total|payment) (?:due|owed|owing|payable|to pay),
     (?:outstanding|statement) balance, (?:left|remaining) to pay, fees?,
     (?:sur)?charges?, penalty, shipping, delivery, postage, label, tax(?:es)?,
-    vat, [ghp]st, tip, discount, you saved, savings, change, owe, min(?:imum)?,
+    vat, [ghp]st, tip, discount, you saved, savings, bonus for, fine, copay, deductible, premium, change, owe(?! you), min(?:imum)?,
     max(?:imum)?, limit, cap(?:ped)?, carry ?over, roll ?over, (?:non-?|not )refundable`,
 };
 
 const COST_AFTER: AmountCue = {
   role: 'cost',
-  weight: -7,
+  weight: -9,
   reach: 3,
   words: `fees?, (?:sur)?charge, penalty, deduct\\w+, withheld, minimum, limit,
     (?:carr(?:y|ies)|rolls?) ?(?:over|into|forward), (?:is|was) due(?! to), discount`,
@@ -46,7 +46,7 @@ const BOUND_AFTER: AmountCue = {
   role: 'bound',
   weight: -6,
   reach: 0,
-  words: `off, or (?:more|less|over|above), and (?:up|over|above), one[ -]way,
+  words: `off, away, short, bonus(?! ${HELD}| card), or (?:more|less|over|above), and (?:up|over|above), one[ -]way,
     round[ -]trip, an? (?:month|year|night), shipping, delivery, postage`,
 };
 
@@ -63,7 +63,7 @@ const HELD_CUES = {
     FEE_BEFORE,
     {
       role: 'remaining',
-      weight: 10,
+      weight: 12,
       reach: 6,
       words: `(?:new|current|closing|ending|updated|available|remaining|total|unused|correct) (?:\\w+ ){0,2}bal(?:ance)?,
         balance (?:is now|now|remaining|left|available|after \\w+ \\w+), available (?:now|to \\w+),
@@ -71,14 +71,15 @@ const HELD_CUES = {
     },
     {
       role: 'remaining',
-      weight: 8,
+      weight: 10,
       reach: 6,
       words: `bal(?:ance)?, remain\\w*, left(?: over)?, leftover, unspent, residual,
-        unused(?! ticket), avail(?:able)?, yet to (?:use|spend)`,
+        unused(?! ticket), avail(?:able)?, unutili[sz]ed, unredeemed,
+        (?:yet to|still|can still) (?:use|spend), (?:not|\\w+n't) (?:yet )?(?:used|spent|claimed), unclaimed`,
     },
     {
       role: 'remaining',
-      weight: 8,
+      weight: 10,
       reach: 2,
       words: `(?:still|now) (?:have|has|got|holds?|worth|shows?|stands at),
         there(?:'s| is) still, leav(?:es|ing), the (?:rest|other), down to`,
@@ -89,14 +90,14 @@ const HELD_CUES = {
       reach: 4,
       words: `(?:total|sum|combined|net|new|corrected|revised|final) (?:\\w+ )?(?:${HELD}|credited|value|figure),
         (?:correct|corrected|right|final|approved) amount, ${HELD} total, its total,
-        totall?ing, for a total, should (?:be|have (?:been|said|read))(?= \\W*$)(?<!fare [a-z ]{9,16})`,
+        (?<!(?:transaction|purchase|claim|order|payment|fee)s )totall?ing, for a total, should (?:be|have (?:been|said|read))(?= \\W*$)(?<!fare [a-z ]{9,16})`,
     },
     {
       role: 'spent',
       weight: -6,
       reach: 3,
-      words: `used, spent, redeemed, applied, consumed, reimbursed, claimed,
-        claims?(?! your), deducted, debited, total spend, txn, transaction, pending,
+      words: `used, spent, redeemed, appl(?:ied|ying), consumed, reimburse(?:d|ments), claimed,
+        claims?(?! your), deducted, debited, total spend, txn, transactions?, pending,
         paid (?:with|by|from)(?: \\w+){0,3}, took, covered`,
     },
     {
@@ -109,15 +110,15 @@ const HELD_CUES = {
       role: 'held',
       weight: 5,
       reach: 1,
-      words: 'worth, valued at, loaded, good for, denomination, holds',
+      words:
+        'worth, valued at, loaded, good for, issued (?:one |it )?for, denomination, holds, stands at, comes to, amounts to',
     },
     {
       role: 'cost',
       weight: -5,
       reach: 3,
       words: `paid, pay, payment, prices?, priced, costs?, fares?, charged, billed,
-        bill, invoice, rate, subtotal, orders?, purchases?, purchased, bought,
-        basket, elect\\w+, contribut\\w+, deposits, estimate\\w*, quoted?,
+        bill, invoice, rate, subtotal, orders?, purchases?, purchas(?:ed|ing), bought(?! you), buy(?:ing)?, basket, elect\\w+, contribut\\w+, deposits, estimate\\w*, quoted?,
         refunded, repaid, transfer, cash refund, ${PAYMENT_METHOD}`,
     },
     BOUND_BEFORE,
@@ -125,42 +126,46 @@ const HELD_CUES = {
       role: 'given',
       weight: 3,
       reach: 2,
-      words: `added, issued, earned, awarded, granted, approved, received, won, put,
-        placed, deposited, (?:sent|given|gave|giving|gifted) you, you have,
-        you've got, here(?:'s| is), accept, enjoy, (?:use|spend|redeem|claim) your`,
+      words: `added, issued, earn(?:ed|s), awarded, granted, approved, received, won, put,
+        placed, deposited, hold(?:ing)?, moved, converted, owe you, difference,
+        (?:we|i)(?:'ve| have), (?:sent|given|gave|giving|gifted) you, you have,
+        you've got, here(?:'s| is)(?! wh| how), there(?:'s| is), your share, entitled to,
+        set aside(?= \\W*$), popped, dropped, arranged, you get, card has, accept, enjoy, (?:use|spend|redeem|claim) your`,
     },
   ]),
   after: cueTable<AmountRole>([
     {
       role: 'remaining',
-      weight: 8,
+      weight: 10,
       reach: 3,
-      words: `left, remain(?:s|ing)?, unused, unspent, unclaimed, available, still`,
+      words: `left, remain(?:s|ing)?, unused, unspent, unclaimed, available, still, untouched, to go, to spare, at risk, on (?:it|the card), to your name,
+        (?:not|\\w+n't) (?:yet )?(?:been )?(?:used|spent|claimed)`,
     },
     {
       role: 'cost',
       weight: -7,
       reach: 4,
-      words: `(?:to|on|onto) (?:your|the) ${PAYMENT_METHOD}`,
+      words: `(?:to|into|on|onto) (?:your|the) ${PAYMENT_METHOD}`,
     },
     {
       role: 'spent',
       weight: -6,
       reach: 2,
-      words: `(?<!be )(?:used|spent|redeemed), reimbursed, in claims, claim,
+      words: `(?<!be )(?:used|spent|redeemed), (?:was|were) refunded(?! as| to your (?:gift|wallet|account)), reimbursed, in claims, claim,
         applied(?! to your account| automatically| as)`,
     },
     {
       role: 'held',
       weight: 5,
       reach: 6,
-      words: `${HELD}, balance, credited, your (?:\\w+ ){0,3}account`,
+      words: `${HELD}, balance, credited, on account, your (?:\\w+ ){0,3}(?<!bank |checking )account`,
     },
     {
       role: 'held',
       weight: 5,
       reach: 2,
-      words: 'to (?:spend|use), expir\\w+, gift, refund, waiting, towards?',
+      words:
+        'to (?:spend|use), expir\\w+, gift, refund, waiting, on us, towards?',
     },
     COST_AFTER,
     {
@@ -168,7 +173,7 @@ const HELD_CUES = {
       weight: -6,
       reach: 1,
       words: `order, purchase, fare, ticket, bill, booking, payment, election,
-        you (?:paid|spent|elected), shopping trip, cash refund`,
+        you (?:paid|spent|elected|set aside|put in|contributed), shopping trip, cash refund, in cash`,
     },
     BOUND_AFTER,
     SHARE_AFTER,
@@ -190,7 +195,7 @@ const RETURN_CUES = {
       role: 'refund',
       weight: 9,
       reach: 4,
-      words: `refund\\w*, (?:get|receive) back, you(?:'ll| will) (?:get|receive), return (?:value|total)`,
+      words: `refund\\w*, repay, reimburse, (?:get|receive|due|coming|money) back, back to you, you(?:'ll| will) (?:get|receive), return (?:value|total)`,
     },
     {
       role: 'cost',
@@ -247,3 +252,8 @@ export const EARLIER_AMOUNT = phrases(`
   balance (?:was|before)[\\w ]{0,20}\\W*$, (?:mistakenly|incorrectly|wrongly|thought|said|showed|listed|told you)(?:\\W+\\w+){0,5}\\W*$`);
 
 export const NAMES_HOLDING = phrases(HELD);
+
+/** "Raised from $75 to $125" */
+export const CHANGED_TO = phrases(
+  `raised, increased, bumped, topped, corrected, changed, updated, revised, adjusted, reduced, balance`,
+);

@@ -32,7 +32,7 @@ const SIGNS: Record<string, string> = {
   lei: 'RON',
   '₺, TL': 'TRY',
   '₪, nis, shekels': 'ILS',
-  '₩, 원': 'KRW',
+  '₩, 원, won': 'KRW',
   '฿, baht': 'THB',
   '₫, đ': 'VND',
   '₱': 'PHP',

@@ -1,85 +1,5 @@
-import {anyOf, cueTable, phrases} from './cueTable';
-import {HELD, PAYMENT_METHOD} from './moneyWords';
-
-const ENDING = `(?:expir|laps|forfeit|disappear|vanish)\\w*, exp, void, validity,
-  (?:runs?|ran|running) out, goes away, deadline, cut-?off,
-  (?:last|final) (?:\\w+ )?(?:day|date|chance)(?! of (?:work|employment))`;
-
-/** Before a day: does something end then? */
-export const LIMIT_BEFORE_DAY = cueTable([
-  {
-    role: 'end',
-    weight: 5,
-    reach: 4,
-    words: `(?:valid|good) (?:until|till?|through|thru|to|up ?to|after), ^thru, ${anyOf(ENDING)} after`,
-  },
-  {role: 'end', weight: 5, reach: 8, words: ENDING},
-  {
-    role: 'moved',
-    weight: 6,
-    reach: 1,
-    words: `(?:extend|push|mov)(?:ed|ing) (?:\\S+ ){0,9}(?:to|until|through)`,
-  },
-  {
-    role: 'limit',
-    weight: 3,
-    reach: 5,
-    words: `by, until, till?, through, thru, before, (?:later|latest) (?:than|on),
-      up ?to, prior to, ends?, ended, ending(?! in| \\d), closes?, due, stops? working`,
-  },
-  {role: 'limit', weight: 2, reach: 1, words: 'after, past, beyond'},
-  {
-    role: 'start',
-    weight: -4,
-    reach: 2,
-    words: `from, since, as of, start\\w*, begin\\w*, opens?, issued?, dated, placed,
-      purchased, ordered, delivered, added, activated, effective, sent`,
-  },
-]);
-
-export const LIMIT_AFTER_DAY = phrases(`
-  ^\\W*(?:is|will be) (?:the|your) (?:\\w+ )?(?:last|final|deadline|cut-?off|expir\\w+),
-  ^\\W*(?:at the latest|deadline|expir(?:y|ation)(?!:| date:)|is when)`);
-
-/** Before a length of time: does something last that long? */
-export const LIMIT_BEFORE_PERIOD = cueTable([
-  {
-    role: 'end',
-    weight: 4,
-    reach: 4,
-    words: `(?:${anyOf(ENDING)}|valid|lasts?)(?: for| in| after| within| period)?(?: up to)?, (?:good|active) for`,
-  },
-  {
-    role: 'wait',
-    weight: -6,
-    reach: 1,
-    words:
-      'at least, allow, takes?(?: up to)?, every, (?:the|in) (?:last|past), about',
-  },
-  {
-    role: 'limit',
-    weight: 2,
-    reach: 2,
-    words: `within, have, has, got, gives? you, for, in, after, up to, next, window, policy, period, returns`,
-  },
-]);
-
-export const LIMIT_AFTER_PERIOD = cueTable([
-  {
-    role: 'wait',
-    weight: -8,
-    reach: 1,
-    words:
-      'ago, before, prior, ahead, in advance, notice, warranty, of inactivity, subscription, plan',
-  },
-  {
-    role: 'limit',
-    weight: 2,
-    reach: 1,
-    words:
-      'left, remaining, grace, returns?, refund, money-back, window, validity, trial, to, from',
-  },
-]);
+import {cueTable, phrases} from './cueTable';
+import {GIVING_BACK, HELD, PAYMENT_METHOD} from './moneyWords';
 
 /** What has to be done by then. */
 export const ACTIONS = cueTable([
@@ -94,36 +14,47 @@ export const ACTIONS = cueTable([
   {
     role: 'book',
     weight: 3,
-    words: `(?:re)?book(?:ed)?, (?:(?:re)?booking|reservation)s?(?! ref| no| number| \\S*\\d), reserve, ticketed`,
+    words: `(?:re)?book(?:ed)?(?! of), (?:(?:re)?booking|reservation|ticketing)s?(?= (?:\\w+ ){0,2}(?:must|ha(?:s|ve) to|needs?|should|deadline|made|by|until)), reserve, ticketed`,
   },
   {
     role: 'file',
     weight: 2,
-    words: `claim\\w*, submi\\w+, fil(?:e|ed|ing), receipts, paperwork, run-?out,
-      reimbursement, documentation, upload`,
+    words: `claim\\w*, submi\\w+, fil(?:e|ed|ing), receipts?(?<!(?:with|this|of) receipt), paperwork, run-?out,
+      reimbursement, requests?, forms?, documentation, upload`,
   },
   {
     role: 'return',
     weight: 3,
-    words: `return\\w*, refund\\w*, (?:send|sent|bring|ship|post|mail|come|take|get)(?: \\w+){0,3} back,
-      drop(?:ped)?[ -](?:\\w+ ){0,2}off, postmarked, exchanges?, change your mind, money[ -]back,
-      (?:send|post|ship|mail|hand) (?:it|them|the|your), reach us, back (?:to|with) us`,
+    words: `return\\w*, refund\\w*, ${GIVING_BACK}, (?:come|get)(?: \\w+){0,3} back,
+      drop(?:ped)?[ -](?:\\w+ ){0,2}off, exchanges?, trial,
+      back (?:to|with) us`,
+  },
+  {
+    role: 'send',
+    weight: 3,
+    words:
+      '(?:send|post|ship|mail|hand) (?:it|them|the|your|in), postmarked, (?:reach|arrive at|get to|be with) (?:us|our)',
+  },
+  {
+    role: 'bought',
+    weight: 3,
+    words: 'purchased, bought, (?:purchases|orders) (?:made|placed)',
   },
   {
     role: 'use',
     weight: 3,
-    words: `use[ds]?, usable, spen[dt]\\w*, redeem\\w*, redemption, appl(?:y|ied), incur\\w*,
+    words: `use[ds]?, usable, utili[sz]\\w+, towards?, spen[dt]\\w*, redeem\\w*, redemption, appl(?:y|ied), incur\\w*,
       honou?r\\w*, exchanged, activate, cash(?:ed)?(?= it| by| in| within), purchases?(?! date), buy,
-      services?, expenses, enjoy, shop, collect, accepted, works, yours`,
+      services?, expenses, enjoy, shop, accepted, works, yours`,
   },
   {
     role: 'other',
     weight: -5,
     reach: 6,
-    words: `arriv(?:e|es|ing|al), expect\\w*, estimated, deliver(?:y)?, ships?, dispatch,
-      be (?:delivered|shipped|ready|sent|added|issued|credited|processed|charged|billed),
-      reach(?:es)? you\\w*, with you, appear, show up, pay, payment, renew\\w*, repl(?:y|ies), respond, rsvp,
-      enrol\\w*, register, sign up, enter by, order by, order before, closed, cancel, review, tell us`,
+    words: `arriv(?:e|es|ing|al), expect\\w*, estimated, deliver(?:y)?, ships?, shipping, dispatch, reload, top up, upgrade, reschedule, appeal, dispute, pre-?order,
+      be (?:delivered|shipped|ready|sent|added|issued|credited|processed|paid in\\w*|refunded to|charged|billed),
+      reach(?:es)? you\\w*, with you, appear, (?:will|should) show, pay(?! with| for), payment, renew\\w*, repl(?:y|ies), respond, rsvp,
+      enrol\\w*, register, sign up, enter by, order by, order before, closed, cancel, review(?: your \\w+)?, seats?, check in online, tell us (?:how|about|what)`,
   },
 ]);
 
@@ -134,14 +65,19 @@ export const SUBJECTS = cueTable([
     weight: -7,
     reach: 7,
     words: `offers?, promotion, discount, coupon, prices?(?= valid| good| held), fares?(?= expir| valid), points, miles,
-      status, tier, membership, subscription, (?:free )trial, warranty, passports?,
-      prescription, licen[cs]e, password, link, quote, statement, enrol?lment, insurance,
+      status, tier, membership, subscription, (?<!(?:night|day|sleep|home) )trial, warranty, (?<!back )guarantee, cover, passports?,
+      prescription, licen[cs]e, password, link, quote, statement, enrol?lment, insurance, your policy,
       (?:benefits?|plastic|physical) card, card on file, paid with card, (?:credit|debit|payment) card`,
   },
   {
     role: 'held',
     weight: 2,
-    words: `${HELD}, balance(?!.* due), money, dollars, value, return (?:window|period), plan year, coverage`,
+    words: `${HELD}, balance(?!.* due), money, dollars, value, plan year, coverage, (?:benefit|policy) year`,
+  },
+  {
+    role: 'return',
+    weight: 2,
+    words: `returns?(?= window| period| policy| deadline| label), label, authori[sz]ation, rma, right of \\w+`,
   },
   {role: 'payment', weight: 0, words: PAYMENT_METHOD},
 ]);
@@ -149,8 +85,9 @@ export const SUBJECTS = cueTable([
 /** Before a deadline that no longer holds. */
 export const SUPERSEDED =
   phrases(`(?:was|were) (?:\\w+ )?(?:due|set|going|scheduled|meant|supposed) to,
-  would have, (?:original|previous|old|earlier|former) (?:\\w+[ -])?(?:expir\\w+|deadline|date),
-  (?:originally|previously|incorrectly|mistakenly|wrongly|said)(?:\\W+\\w+){0,5}\\W*$,
+  would have, (?<!(?:keeps?|retains?|with|has) (?:its|the|their) )(?:original|previous|old|earlier|former) (?:\\w+[ -])?(?:expir\\w+|deadline|date),
+  (?:we|e-?mail|message|letter) (?:\\w+ )?(?:said|told you|listed|showed),
+  (?:originally|previously|incorrectly|mistakenly|wrongly)(?:\\W+\\w+){0,5}\\W*$,
   (?:instead of|rather than|not|\\(was)\\W*$`);
 
 export const REVISED = phrases(
@@ -160,7 +97,7 @@ export const REVISED = phrases(
 export const NEVER_ENDS =
   phrases(`(?:never|not|\\w+n't) (?:ever )?(?:expires?|lapses?|runs? out),
   (?:no|without an?|\\w+n't have an?|not have an?) (?:expir\\w+|deadline|end date|time limit|use-by),
-  (?:expir\\w+|valid until)(?: date)?\\W+(?:never|none|n/a), indefinitely`);
+  (?:expir\\w+|valid until)(?: date)?\\W+(?:never|none|n/a), indefinitely, whenever you (?:like|want)(?! (?:before|until|up|in|within))`);
 
 export const GRACE = phrases('grace, extra time');
 
@@ -169,5 +106,15 @@ export const NO_GRACE = phrases(
 );
 
 export const DUTY = phrases(
-  `must, (?:has|have|needs?) to, be sure, make sure, you(?:'ve got| have)`,
+  `must, (?:has|have|needs?) to, be sure, make sure, please, remember`,
+);
+
+/** Words that can only point back to the money, or a label that stands for it. */
+export const POINTS_TO_HOLDING =
+  phrases(`it, they, them, yours, this one, card, code, label, ${HELD}, money,
+  you(?:'ve got|'ll have| have), ^(?:\\w+\\W+){0,2}\\w+(?=\\W*$)`);
+
+/** "We'll post it by Friday" is the issuer's promise; "we'll hold it until Friday" is a deadline. */
+export const ISSUER_ACTS = phrases(
+  `(?:we|i)(?:'ll| will|'m|'re| are| aim to) (?!(?:\\w+ )?(?:honou?r|hold|keep|accept|tak|refund|extend|giv|need|happy|pleased|writing|remind|remov|pay))(?:\\S+ ){1,6}$`,
 );

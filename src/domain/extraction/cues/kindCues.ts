@@ -1,20 +1,37 @@
 import type {Kind} from '../../items/item';
-import {cueTable, phrases} from './cueTable';
-import {HELD, PAYMENT_METHOD} from './moneyWords';
+import {cueTable} from './cueTable';
+import {GIVING_BACK, HELD, PAYMENT_METHOD} from './moneyWords';
 
-/** `unnamed` is money of a kind that only the trade tells; `none` is no money to use. */
-export type Topic = Kind | 'unnamed' | 'none';
+/**
+ * `unnamed` is money of a kind that only the trade tells. `none` is a bill or a
+ * finished refund, unless something was `granted` as well: "and $12 in credit".
+ */
+export type Topic = Kind | 'unnamed' | 'none' | 'granted';
 
 export const TOPICS = cueTable<Topic>([
+  // A return that is over leaves a credit, if anything.
+  {
+    role: 'unnamed',
+    weight: 1,
+    words: `(?:got|received|processed) your return, return (?:is|was|has been) (?:complete|received|processed),
+      return (?:window|period) (?:has |had )?(?:closed|passed|ended), (?:outside|past|after) (?:\\S+ ){1,2}return,
+      (?:you|for) (?:sent|brought|sending|bringing)`,
+  },
   {
     role: 'none',
     weight: 6,
     words: `(?:refunded|(?:been|was|we've|we have|we) (?:issued|sent|processed|credited|returned|paid)|on its way)(?: \\S+){0,7} to (?:your|the) ${PAYMENT_METHOD},
       (?:payment|amount|balance) (?:is )?(?:due|owed), minimum payment, past due, overdue,
-      (?:statement|outstanding) balance, auto-?pay, will (?:auto\\w*[ -])?renew, renews, your (?:\\w+ )?(?:bill|invoice) is,
+      (?:statement|outstanding) balance, auto-?pay, will (?:auto\\w*[ -])?renew, renews, trial (?:ends|is ending), we(?:'ll| will) charge,
+      your (?:\\w+ )?(?:bill|invoice) is,
       fully (?:used|redeemed|spent), used (?:up|in full), no (?:remaining )?balance`,
   },
-  {role: 'none', weight: 2, words: '(?:points|miles) (?:\\w+ ){0,3}expir\\w+'},
+  {
+    role: 'none',
+    weight: 2,
+    words: `(?:checking|savings|current) account, (?:points|miles) (?:\\w+ ){0,3}expir\\w+, (?<!be |are |is )refunded,
+      refund (?:is |has been |was )?(?:on (?:its|the) way|processed|complete|issued|sent)`,
+  },
   {
     role: 'fsa',
     weight: 6,
@@ -34,20 +51,31 @@ export const TOPICS = cueTable<Topic>([
   {
     role: 'store_credit',
     weight: 4,
-    words: `(?:store|shop|shopping|merchandise|merch|trade-in|return|exchange) (?:credits?|voucher|card), credit (?:note|memo|slip)`,
+    words: `(?:store|shop|shopping|merchandise|merch|trade|trade-in|return|exchange) (?:credits?|voucher|card), credit (?:note|memo|slip)`,
+  },
+  {
+    role: 'return_window',
+    weight: 6,
+    words: `returns? (?:window|period|deadline|by|within|until|through|before|started|request\\w*|authori\\w+|label|code),
+      returns? (?:\\w+ ){0,3}(?:accepted|close|open), (?:day|date|chance) to return, right of return, rma,
+      drop(?:ped)?[ -](?:\\w+ ){0,2}off (?:by|before), (?:estimated|expected) refund, to be refunded`,
   },
   {
     role: 'return_window',
     weight: 4,
-    words: `returns? (?:window|period|deadline|by|within|until|before|started|request\\w*|authori\\w+|label|code),
-      returns? (?:\\w+ ){0,3}(?:accepted|close|open), (?:to|can|may) (?:still )?(?:return|exchange), be returned, returnable,
-      return (?:it|them|any\\w*|the|your), (?:send|sent|bring|ship|post|mail|come|go|take)(?: \\w+){0,3} back,
-      drop(?:ped)?[ -](?:\\w+ ){0,2}off (?:by|before), full refund, we(?:'ll| will) refund, free returns, (?:estimated|expected) refund, to be refunded,
-      eligible for (?:a )?(?:return|refund), money[ -]back, changed? (?:of|your) mind, rma, day returns?, for a refund`,
+    words: `${GIVING_BACK}, (?:to|can|may) (?:still )?(?:return|exchange), be returned, returnable,
+      return (?:it|them|any\\w*|the|your), (?:is|are|stays|remains) refundable, (?:full|for a) refund,
+      we(?:'ll| will) (?:refund|repay|reimburse), eligible for (?:a )?(?:return|refund),
+      (?:day|free|accepts?|start a|make a) returns?`,
   },
   {role: 'return_window', weight: 1, words: 'returns?'},
+  {role: 'granted', weight: 8, words: `\\d{1,7}(?= (?:\\S+ ){0,3}${HELD}\\b)`},
   {role: 'other', weight: 5, words: 'rebates?, stipend, allowance'},
-  {role: 'unnamed', weight: 2, words: `${HELD}, credited`},
+  {
+    role: 'unnamed',
+    weight: 2,
+    words: `${HELD}, credited, on (?:your )?account, towards? (?:an?|any|your) (?:future|next|new|later)`,
+  },
   {
     role: 'unnamed',
     weight: 1,
@@ -60,14 +88,15 @@ export const TRADES = cueTable<Kind>([
   {
     role: 'flight_credit',
     weight: 2,
-    words: 'flights?, fly\\w*, air, airlines?, airways, airfare, aviation, jet',
+    words:
+      'flights?, fly\\w*, air, airlines?, airways, airfare, pnr, aviation, jet',
   },
   {
     role: 'other',
     weight: 3,
-    words: `rail\\w*, trains?, bus, coach, ferry, ferries, cruises?, sailing, rides?, driver, hotels?,
+    words: `rail\\w*, trains?, bus, coach(?:es)?, ferry, ferries, cruises?, sailing, rides?, driver, hotels?,
       resorts?, stay, rental, hosting, cloud, api, ads?, advertising, energy, utility, broadband, mobile,
-      class(?:es)?, course, gym, concert, event, theat(?:re|er), cinema, festival, performance, meals?, dining,
+      class(?:es)?, course, gym, concert, event, theat(?:re|er), cinema, festival, performance, meals?, dining, delivery(?= credit),
       parking, toll, transit, tours?, outage, subscription`,
   },
   {
@@ -76,10 +105,13 @@ export const TRADES = cueTable<Kind>([
     words:
       'stores?, shop\\w*, orders?, basket, cart, checkout, returns?, returned, items?, purchases?',
   },
-  {role: 'gift_card', weight: 1, words: 'gift, pin, card'},
+  {
+    role: 'gift_card',
+    weight: 1,
+    words: 'pin, card (?:number|no|value|balance)',
+  },
 ]);
 
 /** Small print names kinds that the money is not, or cannot buy. */
 export const DISCLAIMER =
-  phrases(`(?:not|\\w+n't) an?, (?:not|cannot|can't) be (?:used|applied|combined|returned|exchanged|redeemed),
-  not (?:valid|good) (?:on|for), exclud\\w+, non-?returnable, after that, credit only`);
+  /(?:(?:not|n't) (?:an?|be (?:used|applied|combined|returned|exchanged|redeemed)|(?:valid|good) (?:on|for))|exclud\w+|after that|if you cancel)\b.*/i;

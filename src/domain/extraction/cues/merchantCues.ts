@@ -1,4 +1,5 @@
-import {anyOf, phrases} from './cueTable';
+import {anyOf, cueTable, phrases} from './cueTable';
+import {HELD} from './moneyWords';
 
 /** The parts of a company, which are no part of its name. */
 export const DEPARTMENT =
@@ -10,7 +11,8 @@ export const DEPARTMENT =
 
 export const CLOSING =
   phrases(`regards, sincerely, faithfully, thanks, thank you, cheers,
-  best, warmly, wishes, greetings, love, yours, see you, happy \\w+, soon, take care`);
+  best, warmly, wishes, greetings, love, yours, see you, happy \\w+, soon, take care,
+  ^(?!hi|hello|hey|dear)[a-z ]+,$`);
 
 /** Capitalised for reasons of their own, at either end of what may be a name. */
 export const COMMON_WORD =
@@ -18,6 +20,36 @@ export const COMMON_WORD =
   hi, hello, dear, hey, thanks, sorry, please, good, great, just, here's, heads, up, use, last, final, call, ps, fyi,
   reminder, notice, note, alert, update, important, urgent, new, unused, remaining, available, total,
   (?:e-?)?gift, (?:e-?)?credits?, (?:e-?)?vouchers?, cards?, certificate, balance, amount, value, order, return, refund,
-  rebate, account, flight, future, merchandise, promo\\w*, prepaid, digital, virtual, expir\\w+, valid, code, status,
-  store(?= credit|$)(?<!\\w store), travel(?= credit| voucher| funds?), health ?care, health(?= fsa), dependent care, limited purpose,
+  rebate, funds?, wallet, account, flight, future, merchandise, promo\\w*, prepaid, digital, virtual, expir\\w+, valid, code, status,
+  ^store(?= credit|$), ^travel(?= credit| voucher| funds?|$), health ?care, health(?= fsa), dependent care, limited purpose,
   flexible spending, fsa, hsa, hra, [a-z]{3}(?<=usd|eur|gbp|cad|aud)`);
+
+export const JOB_TITLE = phrases(
+  `(?:manager|specialist|agent|representative|director|officer|supervisor|coordinator|advis[eo]r|associate|assistant|executive|owner|founder|lead)$`,
+);
+
+const DEALINGS = `${HELD}, balance, order, purchase, account, return, reminder,
+  receipt, parcel, package, booking, ticket, flight`;
+
+export const BEFORE_NAME = cueTable([
+  {role: 'owner', weight: 6, reach: 1, words: '©, \\(c\\), copyright'},
+  {
+    role: 'issuer',
+    weight: 4,
+    reach: 0,
+    words: `(?:${anyOf(DEALINGS)}|shopping|flying|spend|use) (?:at|with|from|for|to),
+      (?:issued|administered) (?:\\S+ )?by, (?:choosing|flying|joining|visiting|welcome to)(?: the)?`,
+  },
+  {role: 'place', weight: 2, reach: 0, words: 'at, with, from, your, -'},
+]);
+
+export const AFTER_NAME = cueTable([
+  {role: 'owner', weight: 6, reach: 0, words: 'team, crew'},
+  {role: 'issuer', weight: 3, reach: 2, words: DEALINGS},
+  {
+    role: 'actor',
+    weight: 4,
+    reach: 0,
+    words: `has, will, is \\w+ing, owes, sent, gave, says, confirms, here, \\w{3,}ed`,
+  },
+]);

@@ -21,7 +21,7 @@ export const START_EVENTS = cueTable<StartEvent>([
   {
     role: 'delivery',
     weight: 0,
-    words: `deliver\\w*, arriv\\w+, receiv\\w+, (?<=of |after |from )receipt, pick(?:ed)?[ -]?up, collect\\w+, signed for`,
+    words: `deliver\\w*, arriv\\w+, receiv\\w+, reception, (?<=of |after |from )receipt, pick(?:ed)?[ -]?up, collect\\w+, signed for, landed, handed, reached you, dropped off, left (?:at|on|in|with|by), got (?:it|to you)`,
   },
   {role: 'shipping', weight: 0, words: 'ship\\w*, d[ie]spatch\\w*'},
   {
@@ -34,13 +34,13 @@ export const START_EVENTS = cueTable<StartEvent>([
     role: 'issue',
     weight: 0,
     words:
-      'issu\\w+, added, activat\\w+, loaded, credited, created, granted, awarded, earned, sent, approv\\w+, posted, effective, valid from, start\\w*',
+      'issu\\w+, added, activat\\w+, loaded, credited, created, granted, awarded, earned, sent, approv\\w+, posted, effective, valid from, (?:note|voucher|credit|certificate) date, starts?',
   },
   {role: 'cancellation', weight: 0, words: 'cancel\\w*'},
   {
     role: 'travel',
     weight: 0,
-    words: 'depart\\w*, travel(?! credit| voucher), flight(?! credit| voucher)',
+    words: 'depart\\w*, (?:travel|flight)(?! credit| voucher| fund)',
   },
   {
     role: 'planEnd',
@@ -56,7 +56,7 @@ export const NOT_YET = phrases(
 
 export const DELIVERED =
   phrases(`(?<!be |is |it's |once |when )delivered, arrived, picked up, picking up, collected,
-  (?:is|it's|are) here, (?:was|carrier|driver|courier) left, dropped off, landed`);
+  (?:is|it's|are) here, (?:was|carrier|driver|courier) left, dropped off, landed, handed, signed for`);
 
 export const PAST_TENSE = phrases(`
   (?<!be |are |is )(?:expired|lapsed|ended|closed|ran out|issued|purchased|bought|ordered|placed|delivered|added|activated)(?: on)?\\W*$`);

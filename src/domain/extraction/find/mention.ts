@@ -17,9 +17,14 @@ export interface Mention<Value> extends Span<Value> {
   after: string;
 }
 
+/** No sentence holds more; a run of figures that does is not worth the time. */
+const MOST_PER_PASSAGE = 50;
 const LOOK_BACK = 160;
 const LOOK_AHEAD = 80;
 const EXCERPT_SIDE = 36;
+
+const TRAILING_LABEL = /^(?::| -) (\D+)$/;
+const IS_COMPLETE = /[.!?]$|: .*\d|[.,]\d\d$/;
 
 const hasWords = (text: string): boolean => /[a-z]{2}/i.test(text);
 
@@ -32,9 +37,26 @@ export const spanOf = <Value>(
   end: match.index + match[0].length,
 });
 
-function labelAbove({previous}: Passage): string {
-  const text = previous?.text.slice(-LOOK_BACK) ?? '';
-  return text === '' || /[.!?]$|: .*\d|[.,]\d\d$/.test(text) ? '' : `${text} `;
+/** A value that opens its line is named after it ("May 1: last day"), or on the line above. */
+function labelOf(
+  {text, previous}: Passage,
+  {start, end}: Span<unknown>,
+): string {
+  if (hasWords(text.slice(0, Math.min(start, LOOK_BACK)))) {
+    return '';
+  }
+  const [, trailing] =
+    TRAILING_LABEL.exec(text.slice(end, end + LOOK_AHEAD)) ?? [];
+  const above = previous?.text.slice(-LOOK_BACK) ?? '';
+  const label = trailing ?? (IS_COMPLETE.test(above) ? '' : above);
+  return label && `${label} `;
+}
+
+/** A value alone on its line may be a headline, with its caption below. */
+function captionOf({text, paragraph, next}: Passage, label: string): string {
+  const isHeadline =
+    label === '' || (paragraph[0] === text && next?.paragraph === paragraph);
+  return isHeadline && next ? ` ${next.text}` : '';
 }
 
 /** Runs a finder over every passage, and gives each find the words around it. */
@@ -42,34 +64,29 @@ export function findMentions<Value>(
   passages: Passage[],
   find: (passage: Passage) => Span<Value>[],
 ): Mention<Value>[] {
-  return passages.flatMap(passage =>
-    find(passage).map(({value, start, end}, at, spans) => {
-      const {text, next} = passage;
+  return passages.flatMap(passage => {
+    const {text} = passage;
+    const spans = find(passage).slice(0, MOST_PER_PASSAGE);
+    const label = spans[0] ? labelOf(passage, spans[0]) : '';
+    return spans.map(({value, start, end}, at) => {
       const from = Math.max(start - LOOK_BACK, 0);
-      const own = text.slice(from, start);
-      const label = hasWords(
-        text.slice(0, Math.min(spans[0]?.start ?? 0, LOOK_BACK)),
-      )
-        ? ''
-        : labelAbove(passage);
-      const isAlone = label === '' && start === 0 && end === text.length;
+      const lead = label + text.slice(from, start);
+      const earlier = spans[at - 1];
+      const after =
+        end - start === text.length
+          ? captionOf(passage, label)
+          : text.slice(end, spans[at + 1]?.start);
       return {
         value,
         start,
         end,
         passage,
-        lead: label + own,
-        before:
-          at === 0
-            ? label + own
-            : text.slice(Math.max(spans[at - 1]?.end ?? 0, from), start),
-        after: (isAlone
-          ? ` ${next?.text ?? ''}`
-          : text.slice(end, spans[at + 1]?.start)
-        ).slice(0, LOOK_AHEAD),
+        lead,
+        before: earlier ? text.slice(Math.max(earlier.end, from), start) : lead,
+        after: after.slice(0, LOOK_AHEAD),
       };
-    }),
-  );
+    });
+  });
 }
 
 /** The span with a few whole words on each side. */

@@ -4,7 +4,7 @@ const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
 const WORD = `(?:${[...TENS, ...SMALL].join('|')}|hundred|thousand)`;
 const TRAILING_NUMBER = new RegExp(
-  `\\b(?:${WORD}(?:[ -](?:and )?${WORD}){0,5}|an?)[ -]$`,
+  `\\b(?:${WORD}(?:[ -](?:and )?${WORD}){0,5}|(?<!\\d )an?|the next)[ -]$`,
   'i',
 );
 const LONGEST = 60;
@@ -26,7 +26,7 @@ function addWord(total: number, word: string): number {
   }
 }
 
-/** Reads the "twenty-five" or the "a" that stands just before a unit. */
+/** Reads the "twenty-five", "a" or "the next" that stands just before a unit. */
 export function numberInWordsBefore(
   text: string,
   unitAt: number,

@@ -23,7 +23,7 @@ const HALF_MONTH_DAYS = 15;
 
 // Business days are left out: they time the issuer's work, and depend on its holidays.
 const PERIOD =
-  /\b(?:(?<![\d.,]-?|\d to )(\d{1,3}(?:\.5)?)\)?[ -]?)?(?:(?:calendar|more|full) )?(hour|day|night(?=s? (?:\w+ )?trial)|week|fortnight|month|year)s?\b/gi;
+  /\b(?:(?<![\d.,]-?|\d to )(\d{1,3}(?:\.5)?)\)?[ -]?)?(?:(?:calendar|natural|consecutive|more|full) )?(hour|day|night(?=s? (?:\w+ )?trial)|week|fortnight|month|year)s?\b/gi;
 
 export const findPeriods = ({text}: Passage): Span<Period>[] =>
   allMatches(PERIOD, text).flatMap(

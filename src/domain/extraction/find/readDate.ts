@@ -1,4 +1,4 @@
-import {casual, GB} from 'chrono-node/en';
+import {casual} from 'chrono-node/en';
 import {addDays, dayOf, dayParts, isDay, type Day} from '../../days';
 import type {DateOrder} from './dateOrder';
 import type {WrittenDate} from './writtenDates';
@@ -20,9 +20,9 @@ const LONGEST_CARD_LIFE_YEARS = 10;
 /** A date with no year that went by this recently is not next year's. */
 const RECENT_DAYS = 30;
 
-function parse(text: string, {writtenOn}: DateSetting, reader = casual) {
+function parse(text: string, {writtenOn}: DateSetting) {
   const {year, month, date} = dayParts(writtenOn);
-  const [result] = reader.parse(text, new Date(year, month - 1, date, 12), {
+  const [result] = casual.parse(text, new Date(year, month - 1, date, 12), {
     forwardDate: true,
   });
   const parts = result?.end ?? result?.start;
@@ -36,8 +36,8 @@ function parse(text: string, {writtenOn}: DateSetting, reader = casual) {
   );
 }
 
-function readDay(text: string, setting: DateSetting, reader = casual): Day[] {
-  const parts = parse(text, setting, reader);
+function readDay(text: string, setting: DateSetting): Day[] {
+  const parts = parse(text, setting);
   if (!parts) {
     return [];
   }
@@ -70,12 +70,16 @@ function readMonthEnd(text: string, setting: DateSetting): Day[] {
 }
 
 function readNumeric(text: string, setting: DateSetting): Day[] {
-  const parts = text.split(/\D+/);
-  const readers = setting.order === 'dayFirst' ? [GB, casual] : [casual, GB];
-  const readsBothWays = parts.slice(0, 2).every(part => Number(part) <= 12);
-  return readers
-    .slice(0, readsBothWays ? 2 : 1)
-    .flatMap(reader => readDay(parts.join('/'), setting, reader));
+  const [first, second, ...year] = text.split(/\D+/);
+  const readings = [
+    [first, second],
+    [second, first],
+  ];
+  return (setting.order === 'dayFirst' ? readings.reverse() : readings)
+    .filter(([month]) => Number(month) <= 12)
+    .flatMap(monthAndDate =>
+      readDay([...monthAndDate, ...year].join('/'), setting),
+    );
 }
 
 /** 11/27 is a day in November or, on a card, November 2027. */

@@ -10,6 +10,8 @@ import {spanOf, type Span} from './mention';
 
 const DATE = `(?:\\d\\d?(?:st|nd|rd|th)?|${ORDINAL_WORD})`;
 const YEAR = '(?:19|20)\\d\\d';
+// "The end of the year (June 30)" is not December 31.
+const SPELLED_OUT = `[ ,(:-]{1,3}(?:on )?(?:${MONTH}\\b|${WEEKDAY}|\\d)`;
 const CLOCK = ' \\d\\d:\\d\\d:\\d\\d(?: [a-z]{3})?';
 
 // The first shape that fits has it.
@@ -21,7 +23,7 @@ const SHAPES = {
     `|${MONTH}\\.?(?:,? (?:the )?|[-/])?${DATE}(?: ?- ?\\d\\d?(?=,| |\\.|$)(?! ?[ap]m))?(?:(?: ?, ?|[-/ ]| of |${CLOCK} )${YEAR}|,? '\\d\\d)?\\b`,
   month: `${MONTH}\\.?(?:,? |[-/]| of )?${YEAR}\\b|[01]?\\d[/-]${YEAR}\\b|(?:end|last day) of ${MONTH}\\b(?!\\.?,? \\d)`,
   pair: '\\d\\d?/\\d\\d?(?![\\w/])',
-  periodEnd: `(?:end|last day|rest) of (?:(?:the|this|next) (?:calendar |current )?(?:month|year|quarter)\\b(?! shown| printed| of| in which)|(?:month|year)\\b|${YEAR})|(?:year|month)[ -]end\\b`,
+  periodEnd: `(?:(?:end|last day|rest) of (?:(?:the|this|next) (?:calendar |current )?(?:month|year|quarter)\\b(?! shown| printed| of| in which)|(?:month|year)\\b|${YEAR})|(?:year|month)[ -]end\\b)(?!${SPELLED_OUT})`,
   casual: `(?:today|tonight|tomorrow|(?:this |next )?${WEEKDAY})\\b`,
 } as const;
 

@@ -7,8 +7,8 @@ export interface Message {
   /** The text that says when it was sent. */
   sent: string;
   lines: string[];
-  /** What someone wrote above a mail that they passed on. */
-  isCoverNote: boolean;
+  /** Not the issuer's word: a note above a forward, or the holder's side of a thread. */
+  isHearsay: boolean;
 }
 
 type Header = Partial<Pick<Message, 'sender' | 'subject' | 'sent'>>;
@@ -85,9 +85,31 @@ const startMessage = (age: number, header: Header): Message => ({
   subject: '',
   sent: '',
   lines: [],
-  isCoverNote: false,
+  isHearsay: false,
   ...header,
 });
+
+// A person's address has their name before the @, and a company's has it after.
+function isPerson(sender: string): boolean {
+  const [, name = '', mailbox = '', domain = ''] =
+    /^([^<]*)<([^@]*)@(.*)/.exec(sender.toLowerCase()) ?? [];
+  const words = name.match(/[a-z]{2,}/g) ?? [];
+  return (
+    words.some(word => mailbox.includes(word)) &&
+    !words.some(word => word.length > 2 && domain.includes(word))
+  );
+}
+
+function markPeople(messages: Message[]): Message[] {
+  const hasCompany = messages.some(
+    ({sender}) => sender !== '' && !isPerson(sender),
+  );
+  return messages.map(message =>
+    hasCompany && isPerson(message.sender)
+      ? {...message, isHearsay: true}
+      : message,
+  );
+}
 
 /** Newest first, without quote marks. */
 export function splitMessages(text: string): Message[] {
@@ -108,17 +130,17 @@ export function splitMessages(text: string): Message[] {
           readWebmailHeader(lines, at));
     if (opening) {
       if (at > 0) {
-        current.isCoverNote ||= FORWARD_SUBJECT.test(current.subject);
+        current.isHearsay ||= FORWARD_SUBJECT.test(current.subject);
         messages.push(current);
       }
       current = startMessage(messages.length, opening.header);
     } else if (FORWARD_MARK.test(line)) {
-      messages.push({...current, isCoverNote: true});
+      messages.push({...current, isHearsay: true});
       current = startMessage(messages.length, {});
     } else {
       current.lines.push(line);
     }
     at += opening?.lineCount ?? 1;
   }
-  return [...messages, current];
+  return markPeople([...messages, current]);
 }

@@ -18,7 +18,11 @@ export interface Passage {
   section: number;
 }
 
-const BREAK = new RegExp(`([.!?]"?) +(?!${MONTH}\\.? \\d{4})| [|•·] `, 'gi');
+// The stops in "16. Nov. 2027" and "16. 11. 2027" end no sentence.
+const BREAK = new RegExp(
+  `([.!?]"?) +(?!${MONTH}\\.? \\d{4}|(?:\\d\\d?\\. )?20\\d\\d\\b)| [|•·] `,
+  'gi',
+);
 
 function splitSentences(line: string): string[] {
   return line

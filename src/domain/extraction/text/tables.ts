@@ -69,11 +69,21 @@ function readFlattened(lines: string[], at: number): Table | null {
   }
 }
 
+/** A history runs newest first when the top row's entry explains its change from the row below. */
+function isNewestFirst(rows: string[][]): boolean {
+  const [top = [], below = []] = rows
+    .slice(0, 2)
+    .map(cells => cells.map(cell => Number(cell.replace(/\D/g, ''))));
+  const change = Math.abs((top.pop() ?? 0) - (below.pop() ?? 0));
+  return top.includes(change) && !below.includes(change);
+}
+
 function labelledLines({names, rows}: Table): string[] {
   const isHistory =
     /^date\b/i.test(names[0] ?? '') && /balance/i.test(names.at(-1) ?? '');
+  const latest = isNewestFirst(rows) ? 0 : rows.length - 1;
   return rows.flatMap((cells, row) => {
-    const prefix = isHistory && row < rows.length - 1 ? 'Earlier ' : '';
+    const prefix = isHistory && row !== latest ? 'Earlier ' : '';
     return [
       '',
       ...cells.map((cell, column) => `${prefix}${names[column]}: ${cell}`),

@@ -30,6 +30,7 @@ const MARKUP: Rewrites = [
   [/\[(?:image|logo|cid)\b[^[\]\n]{0,100}\]/gi, ''],
   [/[<(]?https?:\/\/[^\s<>()]*[^\s<>().,][>)]?/gi, ''],
   [/[*_[\]]+/g, ''],
+  [/\.{4,}/g, ' '],
 ];
 
 const PUNCTUATION: Rewrites = [

@@ -1,0 +1,130 @@
+import type {Kind} from '../../items/item';
+import type {Money} from '../../money/currencies';
+import {
+  AMOUNT_CUES,
+  CHANGED_TO,
+  EARLIER_AMOUNT,
+  NAMES_HOLDING,
+  PLAIN_LABEL,
+  type AmountRole,
+} from '../cues/amountCues';
+import {weightOf} from '../cues/cueTable';
+import {excerptOf, type Mention} from '../find/mention';
+import {firstClause, lastClause} from '../text/clauses';
+import type {Passage} from '../text/passages';
+import {isInFooter, reweigh, weightOfPlace, type Weighed} from './ranking';
+
+export interface WeighedAmount extends Weighed<Money> {
+  /** What the words before it and after it say that it is. */
+  roles: (AmountRole | undefined)[];
+}
+
+const WEIGHTS = {
+  plainLabel: 4,
+  changedTo: 9,
+  bothSides: 1,
+  tabulated: 1,
+  namesHolding: 0.5,
+  whole: -4,
+  earlier: -9,
+  laterPlanYear: -7,
+  footer: -2.5,
+};
+
+// A cue beyond one of these is about something else.
+const ASIDE =
+  /[:)]| - | (?:which|when|if|after|with|plus|or(?! more| less| over| above)) /i;
+// "The fare, $80, is kept as credit" goes on about the same amount.
+const APPOSITION =
+  /^(?:[,)]| \([^)]*\))(?: which)?(?= (?:is|was|has|will|now|kept|held|\w+ed) )/i;
+const PART_OF = /^ (?:out )?of (?:your|the|an?)? ?(?:original )?$/i;
+
+const PLAN_YEAR =
+  /(?<![\d,] |\/)\b(20\d\d) (?:\w+ ){0,3}(?:balance|fsa|plan|account|funds|money)/i;
+
+const YEAR_HEADING = /^[a-z :]{0,30}(20\d\d)[a-z ]{0,30}$/i;
+
+const planYearOf = ({text, paragraph: [heading = '']}: Passage): number =>
+  Number(
+    (PLAN_YEAR.exec(text.slice(0, 300)) ?? YEAR_HEADING.exec(heading))?.[1] ??
+      0,
+  );
+
+function cuesAround(
+  {passage, end, after}: Mention<Money>,
+  before: string,
+  kind: Kind,
+) {
+  const cues = AMOUNT_CUES[kind === 'return_window' ? 'return' : 'held'];
+  const nearest = cues.before.lastIn(before);
+  return [
+    // "Your balance, as of today, is" carries over its commas; "After the fee," does not.
+    weightOf(nearest) < 0 ? cues.before.lastIn(lastClause(before)) : nearest,
+    // In "$15 of your $40 card is left", the last word is about the part.
+    PART_OF.test(after)
+      ? cues.after.allIn(firstClause(passage.text.slice(end, end + 100))).at(-1)
+      : cues.after.firstIn(
+          firstClause(after.replace(APPOSITION, '')).split(ASIDE, 1)[0] ?? '',
+        ),
+  ];
+}
+
+function weigh(mention: Mention<Money>, kind: Kind): WeighedAmount {
+  const {value, passage, lead, end} = mention;
+  const words = mention.before.replace(/\([^()]*\)/g, '');
+  const [before, after] = cuesAround(mention, words, kind);
+  const isHeadline = lead === '' && end === passage.text.length;
+  const label =
+    before?.weight ??
+    (PLAIN_LABEL.occurIn(words) || isHeadline ? WEIGHTS.plainLabel : 0);
+  // Of two cues in favour the stronger counts; every cue against does.
+  const inFavour = Math.max(
+    label,
+    weightOf(after),
+    words === ' to ' && CHANGED_TO.occurIn(lead) ? WEIGHTS.changedTo : 0,
+  );
+  const against = Math.min(label, 0) + Math.min(weightOf(after), 0);
+  return {
+    value,
+    passage,
+    roles: [before?.role, after?.role],
+    excerpt: () => excerptOf(passage.text, mention, lead),
+    weight:
+      inFavour +
+      against +
+      weightOfPlace(passage) +
+      (before?.role === 'given' && weightOf(after) > 0
+        ? WEIGHTS.bothSides
+        : 0) +
+      (inFavour > 0 && end === passage.text.length ? WEIGHTS.tabulated : 0) +
+      (NAMES_HOLDING.occurIn(lead + mention.after) ? WEIGHTS.namesHolding : 0) +
+      (PART_OF.test(words) ? WEIGHTS.whole : 0) +
+      (EARLIER_AMOUNT.occurIn(words) ? WEIGHTS.earlier : 0),
+  };
+}
+
+export function weighAmounts(
+  amounts: Mention<Money>[],
+  kind: Kind,
+): WeighedAmount[] {
+  const weighed = amounts.map(mention => weigh(mention, kind));
+  const heart = weighed.find(
+    ({weight}) => weight >= WEIGHTS.plainLabel,
+  )?.passage;
+  // Of two plan years' money, the older runs out first.
+  const firstYear = weighed.reduce(
+    (year, {passage, value}) =>
+      value.amountMinor > 0
+        ? Math.min(year, planYearOf(passage) || year)
+        : year,
+    Infinity,
+  );
+  return reweigh(
+    weighed,
+    ({passage}) =>
+      (isInFooter(passage, heart) ? WEIGHTS.footer : 0) +
+      (kind === 'fsa' && planYearOf(passage) > firstYear
+        ? WEIGHTS.laterPlanYear
+        : 0),
+  );
+}

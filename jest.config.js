@@ -4,6 +4,8 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // Jest 29 picks the wrong one of chrono-node's two export patterns; Node does not.
+  moduleNameMapper: {'^chrono-node/en$': require.resolve('chrono-node/en')},
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@notifee|uuid)',
   ],

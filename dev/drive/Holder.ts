@@ -5,6 +5,7 @@ import {startingSettings, type Settings} from '@domain/settings';
 import type {Permission} from '@services/reminders';
 import {FORMAT_VERSION, itemKey, KEYS} from '@storage/keys';
 import type {PretendStoreState} from '../standIns/pretendStore';
+import {namePattern} from './namePattern';
 
 export const TODAY = '2027-01-07' as Day;
 export const ZONE = 'America/New_York';
@@ -91,16 +92,12 @@ export class Holder {
     await this.page.goto('/');
   }
 
-  /** A string matches a whole name, or its start up to a comma. The topmost match wins. */
+  /** The topmost match wins. */
   control(
     name: string | RegExp,
     role: Parameters<Page['getByRole']>[0] = 'button',
   ): Locator {
-    const pattern =
-      typeof name === 'string'
-        ? new RegExp(`^${name.replace(/[^\w\s]/g, '\\$&')}(,|$)`)
-        : name;
-    return this.page.getByRole(role, {name: pattern}).last();
+    return this.page.getByRole(role, {name: namePattern(name)}).last();
   }
 
   text(text: string | RegExp): Locator {

@@ -1,10 +1,10 @@
-import {addDays, daysBetween, HOUR_MS, MINUTE_MS, type Day} from '../days';
+import {addDays, daysBetween, MINUTE_MS, type Day} from '../days';
 import type {Item} from '../items/item';
 import {toTimestamp} from '../schemas';
+import {lateDelivery, type LateDelivery} from './overdue';
 import {sharePlaces, type Claim} from './places';
 import {
   DAYS_BEFORE,
-  isSameMessage,
   reminderIdOf,
   type Offset,
   type ReminderMessage,
@@ -26,36 +26,15 @@ export interface PlanInput {
   records: readonly ReminderRecord[];
   moment: Moment;
   wording: {
-    reminder(item: Item, offset: Offset): ReminderMessage;
+    /** `daysLeft` is for one that comes after its own day. */
+    reminder(item: Item, offset: Offset, daysLeft?: number): ReminderMessage;
     notice: ReminderMessage;
   };
 }
 
-type Timing = Pick<WantedReminder, 'time' | 'fireAt'>;
-
 interface TimedClaim extends Claim {
-  /** Only where it is not the usual reminder time. */
-  timing?: Timing;
-}
-
-/** When a reminder whose time has gone by, though it never arrived, should still come. */
-function lateTiming(
-  record: ReminderRecord,
-  message: ReminderMessage,
-  {now, today, instantOf}: Moment,
-): Timing | null {
-  const {day, time, fireAt} = record;
-  const lateBy = now - Date.parse(fireAt);
-  if (lateBy >= 0 && isSameMessage(record.message, message)) {
-    // Android may deliver it yet. On another day its words would be wrong.
-    return day === today || lateBy < HOUR_MS ? {time, fireAt} : null;
-  }
-  // Its amount was edited while it was on its way, or a flight east jumped over its time.
-  const isOwed = day === today && (lateBy >= 0 || instantOf(day, time) <= now);
-  const isImminent = lateBy < 0 && -lateBy <= MINUTE_MS;
-  return isOwed
-    ? {time, fireAt: isImminent ? fireAt : toTimestamp(now + MINUTE_MS)}
-    : null;
+  /** Only where its time has gone by. */
+  late?: LateDelivery;
 }
 
 function claimsOf({
@@ -89,13 +68,13 @@ function claimsOf({
       if (record.state === 'fired') {
         ahead = ahead.filter(other => other !== offset);
       } else if (settings.offsetsEnabled[offset] && !ahead.includes(offset)) {
-        const timing = lateTiming(
-          record,
-          wording.reminder(item, offset),
-          moment,
-        );
-        if (timing) {
-          claims.push({item, offset, inDays: -1, timing});
+        const wordsOn = (day: Day): ReminderMessage | null =>
+          day > item.expiresOn
+            ? null
+            : wording.reminder(item, offset, daysBetween(day, item.expiresOn));
+        const late = lateDelivery(record, wordsOn, moment);
+        if (late) {
+          claims.push({item, offset, inDays: -1, late});
         }
       }
     }
@@ -142,7 +121,7 @@ function noticeAheadOf(
 export function planReminders(input: PlanInput): WantedReminder[] {
   const {settings, moment, wording} = input;
   const {placed, leftOut} = sharePlaces(claimsOf(input));
-  const reminders = placed.map(({item, offset, timing}): WantedReminder => {
+  const reminders = placed.map(({item, offset, late}): WantedReminder => {
     const day = reminderDay(item.expiresOn, offset);
     return {
       id: reminderIdOf(item.id, offset, day),
@@ -151,8 +130,8 @@ export function planReminders(input: PlanInput): WantedReminder[] {
       day,
       time: settings.reminderTime,
       fireAt: toTimestamp(moment.instantOf(day, settings.reminderTime)),
-      ...timing,
       message: wording.reminder(item, offset),
+      ...late,
     };
   });
   return [...reminders, ...noticeAheadOf(leftOut, input)];

@@ -1,4 +1,5 @@
 import {isSameData} from '@domain/isSameData';
+import {withDeliveriesFurtherEast} from '@domain/reminders/furtherEast';
 import {planReminders} from '@domain/reminders/plan';
 import {settleRecords} from '@domain/reminders/records';
 import {momentOf} from '@services/clock';
@@ -45,8 +46,11 @@ export function createReminderSync({
     const moment = momentOf(clock);
     const state = {...get(), today: moment.today};
     const {settings, locale} = state;
-    const records = settleRecords(state.reminders, pendingIds, moment);
     const {items} = selectLedger(state);
+    const records = withDeliveriesFurtherEast(
+      settleRecords(state.reminders, pendingIds, moment),
+      {pendingIds, items: state.items, settings, now: moment.now},
+    );
     const wanted = planReminders({
       items,
       settings,

@@ -5,11 +5,15 @@ import {DAYS_BEFORE} from '@domain/reminders/reminder';
 
 /** A lock screen may show these, so the note and reference code stay out. */
 export const reminderWording = (locale: string): PlanInput['wording'] => ({
-  reminder: ({kind, title, merchant, amountMinor, currency}, offset) => ({
+  reminder: (
+    {kind, title, merchant, amountMinor, currency},
+    offset,
+    daysLeft = DAYS_BEFORE[offset],
+  ) => ({
     title: strings.reminders.headline(
       formatMoney({amountMinor, currency}, locale),
       kind,
-      DAYS_BEFORE[offset],
+      daysLeft,
     ),
     body: merchant ? `${title} · ${merchant}` : title,
   }),

@@ -341,6 +341,7 @@ export const en = {
     confirm: 'Confirm',
     confirmAndKeep: (amount: string): string => `Confirm and keep ${amount}`,
     confirmAndClose: 'Confirm and close',
+    outdated: 'That ticket changed meanwhile, so nothing was done.',
     praise: 'Nicely done.',
     soFar: (amount: string): string => `${amount} rescued so far`,
     rescued: 'Rescued',
@@ -473,6 +474,8 @@ export const en = {
       rescued: (count: number): string => `Add ${counted(count, 'rescue')}`,
       updated: (count: number): string =>
         `Update ${counted(count, 'ticket')} with a newer edit`,
+      undone: (count: number): string =>
+        `Give ${counted(count, 'used amount')} back to ${count === 1 ? 'its ticket' : 'their tickets'}`,
     },
     settingsStep: 'Use its home currency, state and reminder settings',
     nothingNew: 'There is nothing new in this backup.',

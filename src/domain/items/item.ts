@@ -97,6 +97,8 @@ export const ItemChangeSchema = v.object({
 
 export type ItemChange = v.InferOutput<typeof ItemChangeSchema>;
 
+export const originOf = (item: Item): string => item.splitFrom ?? item.id;
+
 export const isRescued = (item: Item): item is RescuedItem =>
   item.status === 'rescued';
 

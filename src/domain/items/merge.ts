@@ -1,46 +1,66 @@
 import type {Day} from '../days';
-import {isRescued, withStatusOn, type Item, type ItemsById} from './item';
+import {compareText} from '../text';
+import {
+  originOf,
+  withStatusOn,
+  type Item,
+  type ItemChange,
+  type ItemsById,
+} from './item';
 
-export interface Merge {
-  put: Item[];
+export interface Merge extends ItemChange {
   /** Tickets whose day has passed are in none of the counts. */
-  counts: {active: number; rescued: number; updated: number};
+  counts: {active: number; rescued: number; updated: number; undone: number};
 }
 
-/** What an import has to write: by id, with the newer edit winning. */
+function lastEdits(items: Iterable<Item>): Map<string, string> {
+  const edits = new Map<string, string>();
+  for (const item of items) {
+    if (item.updatedAt > (edits.get(originOf(item)) ?? '')) {
+      edits.set(originOf(item), item.updatedAt);
+    }
+  }
+  return edits;
+}
+
+/**
+ * What an import has to change: by id, with the newer edit winning. A ticket and
+ * the parts used from it win or lose together, or their money would count twice.
+ */
 export function mergeItems(
   own: ItemsById,
   incoming: readonly Item[],
   today: Day,
 ): Merge {
-  const editedHereSince = new Set(
-    incoming
-      .filter(item => (own.get(item.id)?.updatedAt ?? '') > item.updatedAt)
-      .map(item => item.id),
-  );
+  const ours = lastEdits(own.values());
+  const theirs = lastEdits(incoming);
+  /** Above 0 where the backup is newer. */
+  const lead = (item: Item): number =>
+    compareText(
+      theirs.get(originOf(item)) ?? '',
+      ours.get(originOf(item)) ?? '',
+    );
+
   const isNews = (item: Item): boolean => {
     const held = own.get(item.id);
-    if (held) {
-      return item.updatedAt > held.updatedAt;
-    }
-    // A used part whose rescue was undone here is back inside its ticket, and would count twice.
-    return !(
-      isRescued(item) &&
-      item.splitFrom &&
-      editedHereSince.has(item.splitFrom)
-    );
+    return lead(item) >= 0
+      ? held?.updatedAt !== item.updatedAt
+      : !held && !item.splitFrom;
   };
+  const put = incoming.filter(isNews).map(item => withStatusOn(item, today));
 
-  const news = incoming.filter(isNews).map(item => withStatusOn(item, today));
-  const counts = {active: 0, rescued: 0, updated: 0};
-  for (const {id, status} of news) {
+  const incomingIds = new Set(incoming.map(item => item.id));
+  const remove = [...own.values()]
+    .filter(
+      item => item.splitFrom && lead(item) > 0 && !incomingIds.has(item.id),
+    )
+    .map(item => item.id);
+
+  const counts = {active: 0, rescued: 0, updated: 0, undone: remove.length};
+  for (const {id, status} of put) {
     if (status !== 'expired') {
       counts[own.has(id) ? 'updated' : status] += 1;
     }
   }
-  // Rescues go first, so that an import cut off halfway cannot make one look undone.
-  return {
-    put: [...news.filter(isRescued), ...news.filter(item => !isRescued(item))],
-    counts,
-  };
+  return {put, remove, counts};
 }

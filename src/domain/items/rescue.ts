@@ -6,6 +6,7 @@ import {toTimestamp} from '../schemas';
 import {
   edited,
   isActive,
+  originOf,
   withStatusOn,
   type Item,
   type ItemChange,
@@ -91,15 +92,13 @@ export function rescue(
   };
 }
 
-const originOf = (item: Item): string => item.splitFrom ?? item.id;
-
-/** The ticket as it will be once a rescue is undone: the one that holds the rest, or else its own. */
-export function ticketAfterUndo(
+/** Gives the amount back to the ticket that holds the rest, or else reopens the rescued one. */
+export function undoRescue(
   rescued: Item,
   items: ItemsById,
   today: Day,
   now: number,
-): Item {
+): ItemChange & {put: [Item]} {
   const rest = [...items.values()].find(
     item =>
       originOf(item) === originOf(rescued) &&
@@ -107,25 +106,21 @@ export function ticketAfterUndo(
       item.currency === rescued.currency &&
       item.amountMinor + rescued.amountMinor <= maxAmountMinor(item.currency),
   );
-  const restored = rest
-    ? edited(rest, {amountMinor: rest.amountMinor + rescued.amountMinor}, now)
-    : edited(
-        rescued,
-        {status: 'active', rescuedAmountMinor: undefined, rescuedAt: undefined},
-        now,
-      );
-  return withStatusOn(restored, today);
-}
-
-export function undoRescue(
-  rescued: Item,
-  items: ItemsById,
-  today: Day,
-  now: number,
-): ItemChange {
-  const restored = ticketAfterUndo(rescued, items, today, now);
+  if (!rest) {
+    const reopened = edited(
+      rescued,
+      {status: 'active', rescuedAmountMinor: undefined, rescuedAt: undefined},
+      now,
+    );
+    return {put: [withStatusOn(reopened, today)], remove: []};
+  }
+  // The id that it all began under survives, so that an older backup cannot add it anew.
+  const [{id, splitFrom}, absorbed] = rescued.splitFrom
+    ? [rest, rescued]
+    : [rescued, rest];
+  const amountMinor = rest.amountMinor + rescued.amountMinor;
   return {
-    put: [restored],
-    remove: restored.id === rescued.id ? [] : [rescued.id],
+    put: [edited(rest, {id, splitFrom, amountMinor}, now)],
+    remove: [absorbed.id],
   };
 }

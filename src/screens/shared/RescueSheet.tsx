@@ -7,6 +7,7 @@ import type {Item} from '@domain/items/item';
 import {parseUsed} from '@domain/items/rescue';
 import type {SheetControl} from '@hooks/useSheet';
 import {useTask} from '@hooks/useTask';
+import {useShowToast} from '@hooks/useToast';
 import {useFormat} from '@store/useFormat';
 import {useActions} from '@store/useStore';
 import {amountProblemText} from './amountProblemText';
@@ -14,9 +15,10 @@ import {amountProblemText} from './amountProblemText';
 interface RescueFormProps {
   item: Item;
   onRescued(rescueId: string): void;
+  onOutdated(): void;
 }
 
-function RescueForm({item, onRescued}: RescueFormProps): ReactNode {
+function RescueForm({item, onRescued, onOutdated}: RescueFormProps): ReactNode {
   const format = useFormat();
   const {rescueItem} = useActions();
   const [text, setText] = useState(() => format.amount(item));
@@ -39,6 +41,8 @@ function RescueForm({item, onRescued}: RescueFormProps): ReactNode {
       onRescued(outcome.value);
     } else if (outcome.problem === 'notSaved') {
       setProblem({save: strings.common.notSaved});
+    } else {
+      onOutdated();
     }
   });
 
@@ -89,12 +93,16 @@ export function RescueSheet({
   RescueFormProps,
   'onRescued'
 >): ReactNode {
+  const showToast = useShowToast();
   return (
     <Sheet control={control} title={strings.rescue.title}>
       {control.subject && (
         <RescueForm
           item={control.subject}
           onRescued={rescueId => control.closeThen(() => onRescued(rescueId))}
+          onOutdated={() =>
+            control.closeThen(() => showToast({text: strings.rescue.outdated}))
+          }
         />
       )}
       <Button

@@ -51,9 +51,7 @@ export function createBackupActions(
     return {
       ...merge,
       changesSettings: !isSameData({...settings, ...backup.settings}, settings),
-      needsPlus:
-        !selectHasPlus(get()) &&
-        passesFreeLimit(items, {put: merge.put, remove: []}, today),
+      needsPlus: !selectHasPlus(get()) && passesFreeLimit(items, merge, today),
     };
   }
 
@@ -96,12 +94,17 @@ export function createBackupActions(
 
     importBackup: (backup, onProgress) =>
       transact(async writer => {
-        const {put, changesSettings, needsPlus} = planImport(backup);
+        const {put, remove, changesSettings, needsPlus} = planImport(backup);
         if (needsPlus) {
           return fail('limit');
         }
         let written = 0;
         try {
+          // First, since a repeat removes nothing once the newer edits are in.
+          if (remove.length > 0) {
+            await writer.change({put: [], remove});
+            set({items: applyChange(get().items, {put: [], remove})});
+          }
           for (const batch of batchesOf(put, TICKETS_PER_WRITE)) {
             if (written > 0) {
               onProgress(written / put.length);

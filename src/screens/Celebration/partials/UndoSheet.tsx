@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {ConfirmSheet} from '@components/organisms';
 import {strings} from '@constants/languages';
 import type {Item} from '@domain/items/item';
-import {ticketAfterUndo} from '@domain/items/rescue';
+import {undoRescue} from '@domain/items/rescue';
 import type {SheetControl} from '@hooks/useSheet';
 import {useServices} from '@services/services';
 import {useFormat} from '@store/useFormat';
@@ -22,7 +22,7 @@ export function UndoSheet({
   const {clock} = useServices();
   const format = useFormat();
   const items = useAppState(state => state.items);
-  const after = ticketAfterUndo(rescue, items, format.today, clock.now());
+  const [after] = undoRescue(rescue, items, format.today, clock.now()).put;
 
   return (
     <ConfirmSheet

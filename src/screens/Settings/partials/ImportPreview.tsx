@@ -19,7 +19,7 @@ export function ImportPreview({
   const format = useFormat();
   const {counts, changesSettings, needsPlus} = useActions().planImport(backup);
   const steps = [
-    ...(['active', 'rescued', 'updated'] as const)
+    ...(['active', 'rescued', 'updated', 'undone'] as const)
       .filter(step => counts[step] > 0)
       .map(step => strings.backup.steps[step](counts[step])),
     ...(changesSettings ? [strings.backup.settingsStep] : []),

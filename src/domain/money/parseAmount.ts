@@ -1,7 +1,7 @@
 import {fail, succeed, type Result} from '../result';
 import {decimalsOf, MAX_AMOUNT, maxAmountMinor} from './currencies';
-import {formatCount, formatMoney} from './formatMoney';
-import {readNumber, type WrittenNumber} from './readNumber';
+import {formatMoney} from './formatMoney';
+import {readNumber, toAsciiDigits, type WrittenNumber} from './readNumber';
 
 export type AmountProblem =
   | 'amountMissing'
@@ -12,7 +12,6 @@ export type AmountProblem =
 
 const LONGEST_AMOUNT = 60;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
-const SIGN_NUMBER_SIGN = /^([\p{L}\p{Sc}]*)(.*?)([\p{L}\p{Sc}]*)$/u;
 
 /** Never rounds. Spare zeros pass (¥5000.00), except three, which may be thousands. */
 export function toMinorUnits(
@@ -38,17 +37,26 @@ export function toMinorUnits(
 const tidy = (text: string): string =>
   text.normalize('NFKC').replace(DIRECTION_MARKS, '').trim().toUpperCase();
 
-// "$50" is fifty dollars, but "€50" or "5k" in a dollar field is not.
-function isSignOf(sign: string, currency: string, locale: string): boolean {
+/** Longest first: "US$", "$"; "kr.", "kr". */
+function signsOf(currency: string, locale: string): string[] {
   const written = [locale, 'en-US'].map(each =>
-    tidy(formatMoney({amountMinor: 0, currency}, each)).replace(
-      /[\p{Nd}\s]/gu,
-      '',
-    ),
+    tidy(formatMoney({amountMinor: 0, currency}, each).replace(/\p{Nd}/u, '')),
   );
-  return [currency, ...written].some(
-    own => own === sign || own.replace(/\p{L}/gu, '') === sign,
+  const shortened = written.map(
+    sign => /\p{Sc}/u.exec(sign)?.[0] ?? sign.replace(/\.$/, ''),
   );
+  return [currency, ...written, ...shortened].sort(
+    (a, b) => b.length - a.length,
+  );
+}
+
+// "$50" is fifty dollars, but "€50" or "5k" in a dollar field is not.
+function withoutSigns(typed: string, signs: string[]): string {
+  const before = signs.find(sign => typed.startsWith(sign)) ?? '';
+  const after = signs.find(sign => typed.endsWith(sign)) ?? '';
+  const digits = typed.slice(before.length, typed.length - after.length);
+  // The dot of "kr.50" may end the sign or begin the decimals.
+  return /\p{L}$/u.test(before) && digits.startsWith('.') ? typed : digits;
 }
 
 /** Reads a typed amount into minor units. */
@@ -67,15 +75,12 @@ export function parseAmount(
   if (/^[-−]/.test(typed)) {
     return fail('notAboveZero');
   }
-  const [, before = '', digits = '', after = ''] =
-    SIGN_NUMBER_SIGN.exec(typed) ?? [];
-  const number = readNumber(digits, mark =>
-    formatCount(MAX_AMOUNT, locale).includes(mark),
+  const number = readNumber(
+    withoutSigns(typed, signsOf(currency, locale)),
+    mark =>
+      toAsciiDigits(
+        formatMoney({amountMinor: maxAmountMinor(currency), currency}, locale),
+      ).includes(`0${mark}0`),
   );
-  const signsFit = [before, after].every(
-    sign => sign === '' || isSignOf(sign, currency, locale),
-  );
-  return number && signsFit
-    ? toMinorUnits(number, currency)
-    : fail('notANumber');
+  return number ? toMinorUnits(number, currency) : fail('notANumber');
 }

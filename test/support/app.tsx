@@ -31,8 +31,9 @@ export async function meanwhile(happen: () => unknown) {
 }
 
 /** Starts the app afresh on whatever the phone holds. */
-export async function launch(services = {}) {
+export async function launch(services = {}, whileClosed = () => {}) {
   running?.unmount();
+  whileClosed();
   running = render(<App services={{...phone.newRun(), ...services}} />);
   await wait();
 }

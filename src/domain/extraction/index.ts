@@ -1,7 +1,7 @@
 import {fail, succeed, type Result} from '../result';
 import {fitsLength} from '../text';
 import {chooseExpiry} from './choose/expiry';
-import {chooseKind} from './choose/kind';
+import {chooseKind, isHolding} from './choose/kind';
 import {chooseMerchant} from './choose/merchant';
 import {chooseMoney} from './choose/money';
 import {weighAmounts} from './choose/weighAmounts';
@@ -35,9 +35,6 @@ export function extract(
   }
 
   const messages = skim(splitMessages(tidy(text)));
-  const plain = messages
-    .flatMap(({sent, subject, lines}) => [sent, subject, lines.join('\n')])
-    .join('\n');
   const thread = messages.map(message => ({
     message,
     own: splitPassages(message),
@@ -47,16 +44,14 @@ export function extract(
   const topic = chooseKind(passages);
   const kind = topic === 'none' || topic === 'unknown' ? 'other' : topic;
   const money = chooseMoney(
-    weighAmounts(findAmounts(passages, plain, deviceCurrency), kind),
+    weighAmounts(findAmounts(passages, deviceCurrency), kind),
   );
-  const order = orderShownBy(plain) ?? orderOfLocale(locale);
+  const order = orderShownBy(messages) ?? orderOfLocale(locale);
   const deadlines = thread.flatMap(({message, own}) =>
     weighDeadlines(own, findDates(message, own, today, order), kind, today),
   );
   const expiry = chooseExpiry(deadlines, passages, money, today);
-  // Words alone don't make a holding: an advert speaks of gift cards too.
-  const found = [money.finding, expiry].filter(({chosen}) => chosen).length;
-  const isHeld = topic !== 'none' && found >= (topic === 'unknown' ? 2 : 1);
+  const isHeld = isHolding(topic, money.finding, expiry);
   return succeed({
     money: isHeld ? money.finding : {...money.finding, chosen: null},
     expiry: isHeld ? expiry : {...expiry, chosen: null},

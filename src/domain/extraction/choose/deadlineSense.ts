@@ -1,5 +1,5 @@
 import type {Kind} from '../../items/item';
-import {weightOf} from '../cues/cueTable';
+import {weightOf, type Cue} from '../cues/cueTable';
 import {
   ACTIONS,
   DUTY,
@@ -35,9 +35,9 @@ const WEIGHTS = {
 
 const ACTION_FOLLOWS = /\b(?:have|got|you)\b[\w ]{0,12}$/i;
 const PURPOSE =
-  /^[^,;]{0,32}?\b(?:to|for) (.*)|^( (?:\w+ )?(?:returns?|refund|money-back|trial|grace)\b)/i;
+  /^[^,;]{0,32}?\b(?:to|for) (.*)|^( (?:\w+ ){0,3}(?:returns?|refund|money-back|trial|grace)\b)/i;
 
-function actionOf({lead, before, after}: Mention<unknown>) {
+function actionOf({lead, before, after}: Mention<unknown>): Cue | undefined {
   const [, purpose, noun] = PURPOSE.exec(after) ?? [];
   const earlier = ACTIONS.lastIn(before);
   const later = ACTIONS.firstIn(purpose ?? noun ?? '');

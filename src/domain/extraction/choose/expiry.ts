@@ -21,7 +21,6 @@ const ROUNDING_DAYS = 7;
 const WEIGHTS = {
   samePassage: 1,
   sameParagraph: 0.5,
-
   withPrice: -2,
   footer: -1.5,
   neverEnds: -6,
@@ -53,11 +52,14 @@ const bothReadings = (deadline: Deadline): Deadline[] =>
       ]
     : [deadline];
 
-const placesOf = (passages: Passage[]) =>
+const placesOf = (passages: Passage[]): Set<Passage | Passage['paragraph']> =>
   new Set(passages.flatMap(passage => [passage, passage.paragraph]));
 
 /** Gives a test of whether a deadline stands with one of `others` and not with the chosen amount. */
-function standsWith(others: Passage[], {own}: MoneyChoice) {
+function standsWith(
+  others: Passage[],
+  {own}: MoneyChoice,
+): (deadline: Deadline) => boolean {
   const [theirs, ours] = [placesOf(others), placesOf(own)];
   return ({passage}: Deadline): boolean =>
     [passage, passage.paragraph].some(
@@ -68,12 +70,12 @@ function standsWith(others: Passage[], {own}: MoneyChoice) {
 /** A bare "by May 1" will do when it is the only one, and away from prices and footers. */
 function sureAmong(ranked: Deadline[], money: MoneyChoice): Deadline[] {
   const sure = ranked.filter(({weight}) => weight >= SURE);
-  const isPrices = standsWith(money.prices, money);
+  const isBesidePrice = standsWith(money.prices, money);
   const possible = ranked.filter(
     each =>
       each.weight >= POSSIBLE &&
       !each.isCounted &&
-      !isPrices(each) &&
+      !isBesidePrice(each) &&
       !isInFooter(each.passage, money.own[0]),
   );
   return sure.length === 0 && possible.length === 1 && money.own.length > 0
@@ -83,7 +85,7 @@ function sureAmong(ranked: Deadline[], money: MoneyChoice): Deadline[] {
 
 /** "For 12 months, until May 1": the issuer's own date beats our count. */
 const restates = (counted: Deadline, stated: Deadline): boolean =>
-  counted.isCounted === true &&
+  counted.isCounted &&
   (counted.passage.paragraph === stated.passage.paragraph ||
     stated.weight >= counted.weight - CLOSE_CALL ||
     Math.abs(daysBetween(counted.value.day, stated.value.day)) <=
@@ -94,18 +96,18 @@ function chooseAmong(
   money: MoneyChoice,
   today: Day,
 ): Deadline | undefined {
-  const isRivals = standsWith(money.rivals, money);
-  const isPrices = standsWith(money.prices, money);
+  const isBesideRival = standsWith(money.rivals, money);
+  const isBesidePrice = standsWith(money.prices, money);
   const hasBookBy = sure.some(
     each => !each.isTravelBy && each.weight >= SURE + CLOSE_CALL,
   );
   const fitting = reweigh(
     prefer(
       sure.filter(each => !(each.isTravelBy && hasBookBy)),
-      each => !isRivals(each),
+      each => !isBesideRival(each),
     ),
     each =>
-      (isPrices(each) ? WEIGHTS.withPrice : 0) +
+      (isBesidePrice(each) ? WEIGHTS.withPrice : 0) +
       (isInFooter(each.passage, money.own[0]) ? WEIGHTS.footer : 0),
   );
   const ahead = prefer(
@@ -142,9 +144,9 @@ export function chooseExpiry(
         (own.has(passage) ? WEIGHTS.samePassage : elsewhere),
     ),
   );
-  const isRivals = standsWith(money.rivals, money);
+  const isBesideRival = standsWith(money.rivals, money);
   const sure = sureAmong(
-    ranked.filter(each => !(neverEnds && isRivals(each))),
+    ranked.filter(each => !(neverEnds && isBesideRival(each))),
     money,
   );
   const chosen = chooseAmong(sure, money, today);

@@ -2,6 +2,10 @@ import {KINDS, type Kind} from '../../items/item';
 import type {CueTable} from '../cues/cueTable';
 import {DISCLAIMER, TOPICS, TRADES, type Topic} from '../cues/kindCues';
 import type {Passage} from '../text/passages';
+import type {Finding} from '../types';
+
+/** `none` is a text about money that the reader doesn't hold; `unknown` gives no sign either way. */
+type Verdict = Kind | 'none' | 'unknown';
 
 /** A mail says what it is about early on, so each vote counts less than the last. */
 const FADING = 0.8;
@@ -42,15 +46,15 @@ function winnerOf<const Role>(
 
 function kindOfTrade(passages: Passage[]): Kind {
   const sender =
-    passages.find(({message}) => !message.isHearsay)?.message.sender ?? '';
+    passages.find(({message}) => message.sender && !message.isHearsay)?.message
+      .sender ?? '';
   const [kind = 'other'] = winnerOf(
     vote([{text: sender, isAdvert: false}, ...passages], TRADES),
   );
   return kind;
 }
 
-/** `none` is a text about money that the reader doesn't hold; `unknown` gives no sign either way. */
-export function chooseKind(passages: Passage[]): Kind | 'none' | 'unknown' {
+export function chooseKind(passages: Passage[]): Verdict {
   const votes = vote(passages, TOPICS);
   const count = (topic: Topic) => votes.get(topic) ?? 0;
   const [named, namedCount = 0] = winnerOf(
@@ -67,4 +71,17 @@ export function chooseKind(passages: Passage[]): Kind | 'none' | 'unknown' {
     return topic;
   }
   return named && namedCount >= PASSING_MENTION ? named : kindOfTrade(passages);
+}
+
+/** Words alone don't make a holding, as an advert speaks of gift cards too. */
+export function isHolding(
+  verdict: Verdict,
+  money: Finding<unknown>,
+  expiry: Finding<unknown>,
+): boolean {
+  const [hasMoney, hasExpiry] = [money.chosen !== null, expiry.chosen !== null];
+  // With no word for what it is, only a lone amount and its deadline will do.
+  return verdict === 'unknown'
+    ? hasMoney && hasExpiry && money.candidates.length === 1
+    : verdict !== 'none' && (hasMoney || hasExpiry);
 }

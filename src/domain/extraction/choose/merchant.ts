@@ -14,7 +14,7 @@ const SURE = 3;
 const WEIGHTS = {
   department: 6,
   signOff: 2,
-  belowSigner: 1,
+  belowSigner: 4.5,
   letterhead: 2,
   prefix: 3,
   severalWords: 1,
@@ -44,9 +44,9 @@ function weighLine(
     isClosing(previous?.previous) ||
     isClosing(previous?.previous?.previous)
   ) {
-    return WEIGHTS.signOff + WEIGHTS.belowSigner;
+    return WEIGHTS.belowSigner;
   }
-  return previous && next ? 0 : WEIGHTS.letterhead;
+  return previous?.previous && next ? 0 : WEIGHTS.letterhead;
 }
 
 function weighInSentence(
@@ -63,7 +63,9 @@ function weighInSentence(
       ),
     ) - Number(start === 0),
     // As a text message begins.
-    !previous && start === 0 && text[end] === ':' ? WEIGHTS.prefix : 0,
+    !previous?.previous && start === 0 && text[end] === ':'
+      ? WEIGHTS.prefix
+      : 0,
   );
 }
 

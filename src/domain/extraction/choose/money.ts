@@ -24,7 +24,7 @@ const keyOf = ({amountMinor, currency}: Money): string =>
 const isSame = (a: WeighedAmount, b?: WeighedAmount): boolean =>
   b !== undefined && keyOf(a.value) === keyOf(b.value);
 
-/** An amount with little in its favour will do when it has no competitor. */
+/** An amount with little in its favour will do when it has no competitor and is nowhere called a price. */
 function sureAmong(ranked: WeighedAmount[]): WeighedAmount[] {
   const [best] = ranked;
   if (!best || best.weight >= SURE || best.weight < 0) {
@@ -33,14 +33,22 @@ function sureAmong(ranked: WeighedAmount[]): WeighedAmount[] {
   const competitors = ranked.filter(
     ({weight}) => weight > (best.weight > 0 ? 0 : -SURE),
   );
-  return competitors.every(each => isSame(each, best)) ? competitors : [];
+  const isPrice = ranked.some(
+    each => each.weight <= -SURE && isSame(each, best),
+  );
+  return !isPrice && competitors.every(each => isSame(each, best))
+    ? competitors
+    : [];
 }
 
 /** "You used $30 of your $100 card" leaves an amount that the text doesn't give. */
 const isPartlySpent = (best: WeighedAmount, all: WeighedAmount[]): boolean =>
   !best.roles.includes('remaining') &&
   all.some(
-    ({passage, roles}) => passage === best.passage && roles.includes('spent'),
+    ({passage, roles, value}) =>
+      passage === best.passage &&
+      roles.includes('spent') &&
+      value.amountMinor <= best.value.amountMinor,
   );
 
 function chooseAmong(sure: WeighedAmount[]): WeighedAmount | undefined {

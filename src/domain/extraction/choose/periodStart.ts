@@ -8,30 +8,91 @@ import {
   START_EVENTS,
   type StartEvent,
 } from '../cues/startCues';
-import type {MessageDates} from '../find/dates';
+import type {ReadDate} from '../find/dates';
 import type {Mention} from '../find/mention';
 import type {Period} from '../find/periods';
 import type {Passage} from '../text/passages';
 
 /** `mail` is the day the mail was written; `unknown` is a start that is named and not dated. */
-export type PeriodStart = Day | 'mail' | 'unknown';
+type PeriodStart = Day | 'mail' | 'unknown';
+
+type DateLabel = StartEvent | 'unlabelled';
 
 const NAMES_START =
   /^[^.;]{0,40}?\b(?:from|of|after|following|since|starting|beginning|starts|begins)\b(.{0,60})/i;
-const COUNTS_DOWN =
+const MOVES_ON = /\b(?:until|by|through|expir\w+|and|but|so|i\.e|that's)\b/i;
+const COUNTS_DOWN_BEFORE =
   /\b(?:in|next|another|only|just) $|\b(?:label|authori[sz]ation|rma)\b/i;
-const COUNTED_DOWN = /^ (?:left|remaining|to go)/i;
+const COUNTS_DOWN_AFTER = /^ (?:left|remaining|to go)/i;
 const POINTS_BACK = /^ (?:that|this|then)\b/i;
 
-/** Events that may stand in for one another, the closest first. */
-const STAND_INS: Partial<Record<StartEvent, StartEvent[]>> = {
-  issue: ['issue', 'purchase'],
-  purchase: ['purchase', 'issue'],
-};
+/** These are dated in advance. Any other event counts once it has happened. */
+const PLANNED: DateLabel[] = ['travel', 'planEnd'];
 
-const eventOn = ({before, after}: Mention<unknown>): StartEvent | undefined =>
-  (START_EVENTS.lastIn(before) ?? START_EVENTS.firstIn(after))?.role ??
-  (NAMES_HOLDING.occurIn(before) ? 'issue' : undefined);
+function labelOf({lead, before, after}: Mention<ReadDate>): DateLabel | null {
+  const event = START_EVENTS.lastIn(before) ?? START_EVENTS.firstIn(after);
+  if (event) {
+    return event.role;
+  }
+  if (NAMES_HOLDING.occurIn(before)) {
+    return 'issue';
+  }
+  // The second date of a sentence may share the label of the first.
+  return before === lead ? 'unlabelled' : null;
+}
+
+function daysOfEvents(
+  dates: Mention<ReadDate>[],
+  today: Day,
+): Map<DateLabel, Day> {
+  const days = new Map<DateLabel, Day>();
+  for (const date of dates.filter(({passage}) => !passage.isAdvert)) {
+    const label = labelOf(date);
+    const hasHappened =
+      date.value.day <= today && !NOT_YET.occurIn(date.before);
+    if (label && !days.has(label) && (hasHappened || PLANNED.includes(label))) {
+      days.set(label, date.value.day);
+    }
+  }
+  return days;
+}
+
+/** What may date an event that has no date of its own: a receipt seldom labels its day. */
+function standInsFor(
+  event: StartEvent,
+  kind: Kind,
+  isDelivered: boolean,
+): DateLabel[] {
+  switch (event) {
+    case 'issue':
+      // Store credit is issued at the return, well after the purchase.
+      return kind === 'store_credit' ? [] : ['purchase'];
+    case 'purchase':
+      return ['issue', 'unlabelled'];
+    case 'shipping':
+      return ['unlabelled'];
+    case 'delivery':
+      return isDelivered ? ['unlabelled'] : [];
+    default:
+      return [];
+  }
+}
+
+/** Whether the mail is the news of the event, and so shares its day. */
+function isNewsOf(
+  event: StartEvent,
+  kind: Kind,
+  isDelivered: boolean,
+): boolean {
+  switch (event) {
+    case 'delivery':
+      return isDelivered || kind !== 'return_window';
+    case 'purchase':
+      return kind !== 'flight_credit';
+    default:
+      return !PLANNED.includes(event);
+  }
+}
 
 function usualStarts(kind: Kind): StartEvent[] {
   if (kind === 'return_window') {
@@ -43,72 +104,34 @@ function usualStarts(kind: Kind): StartEvent[] {
 /** Gives a function that says what each length of time in one message is counted from. */
 export function periodStarts(
   passages: Passage[],
-  {dates}: MessageDates,
+  dates: Mention<ReadDate>[],
   kind: Kind,
   today: Day,
 ): (period: Mention<Period>) => PeriodStart {
-  const eventDays = new Map<StartEvent | undefined, Day>();
-  const datesByPassage = new Map<Passage, MessageDates['dates']>();
-  for (const date of dates) {
-    const event = eventOn(date);
-    if (
-      !eventDays.has(event) &&
-      !date.passage.isAdvert &&
-      (event === 'planEnd' ||
-        event === 'travel' ||
-        (date.value.day <= today && !NOT_YET.occurIn(date.before)))
-    ) {
-      eventDays.set(event, date.value.day);
-    }
-    datesByPassage.set(date.passage, [
-      ...(datesByPassage.get(date.passage) ?? []).slice(-3),
-      date,
-    ]);
-  }
+  const eventDays = daysOfEvents(dates, today);
   const isDelivered = passages.some(({text}) => DELIVERED.occurIn(text));
-  const dayOfAny = (events: (StartEvent | undefined)[]) =>
-    events.map(event => eventDays.get(event)).find(Boolean);
-
-  function startOf(event: StartEvent): PeriodStart {
-    const isThisMail =
-      event === 'delivery'
-        ? isDelivered || kind !== 'return_window'
-        : !['travel', 'planEnd'].includes(event) &&
-          !(event === 'purchase' && kind === 'flight_credit');
-    const events = (event === 'issue' && kind === 'store_credit'
-      ? undefined
-      : STAND_INS[event]) ?? [event];
-    // A till receipt or a delivery notice often gives its day with no label.
-    return (
-      dayOfAny(
-        event === 'purchase' ||
-          event === 'shipping' ||
-          (event === 'delivery' && isDelivered)
-          ? [...events, undefined]
-          : events,
-      ) ?? (isThisMail ? 'mail' : 'unknown')
-    );
-  }
+  const dayOfAny = (labels: DateLabel[]): Day | undefined =>
+    labels.map(label => eventDays.get(label)).find(Boolean);
+  const startOf = (event: StartEvent): PeriodStart =>
+    dayOfAny([event, ...standInsFor(event, kind, isDelivered)]) ??
+    (isNewsOf(event, kind, isDelivered) ? 'mail' : 'unknown');
 
   return ({passage, before, after, end}) => {
     const [naming = '', start = ''] = NAMES_START.exec(after) ?? [];
     const event = START_EVENTS.firstIn(start)?.role;
-    const nearby = datesByPassage.get(passage) ?? [];
+    const nearby = dates.filter(date => date.passage === passage);
     const stated = nearby.find(
       date =>
         date.start >= end &&
         date.start < end + naming.length &&
-        !/\b(?:until|by|through|expir\w+|so|i\.e|that's)\b/i.test(
-          passage.text.slice(end, date.start),
-        ),
+        !MOVES_ON.test(passage.text.slice(end, date.start)),
     );
     if (stated) {
       return stated.value.isCasual ? 'mail' : stated.value.day;
     }
-    if (
-      event === 'mail' ||
-      (!event && (COUNTS_DOWN.test(before) || COUNTED_DOWN.test(after)))
-    ) {
+    const countsDown =
+      COUNTS_DOWN_BEFORE.test(before) || COUNTS_DOWN_AFTER.test(after);
+    if (event === 'mail' || (!event && countsDown)) {
       return 'mail';
     }
     if (kind === 'fsa' && GRACE.occurIn(before + after)) {

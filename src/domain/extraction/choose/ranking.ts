@@ -15,9 +15,9 @@ const OUTDATED = 8;
 export const weightOfPlace = ({isAdvert, message}: Passage): number =>
   (isAdvert ? -8 : 0) + (message.isHearsay ? -2 : 0);
 
-/** Whether an advert or small print stands between the heart of a mail and this passage. */
-export const isInFooter = (passage: Passage, heart?: Passage): boolean =>
-  passage.message === heart?.message && passage.section > heart.section;
+/** Whether an advert or small print stands between the main passage and this one. */
+export const isInFooter = (passage: Passage, main?: Passage): boolean =>
+  passage.message === main?.message && passage.section > main.section;
 
 export const reweigh = <Each extends {weight: number}>(
   all: Each[],

@@ -8,7 +8,7 @@ import {
   PLAIN_LABEL,
   type AmountRole,
 } from '../cues/amountCues';
-import {weightOf} from '../cues/cueTable';
+import {weightOf, type Cue} from '../cues/cueTable';
 import {excerptOf, type Mention} from '../find/mention';
 import {firstClause, lastClause} from '../text/clauses';
 import type {Passage} from '../text/passages';
@@ -26,6 +26,7 @@ const WEIGHTS = {
   tabulated: 1,
   namesHolding: 0.5,
   whole: -4,
+  subtracted: -6,
   earlier: -9,
   laterPlanYear: -7,
   footer: -2.5,
@@ -36,7 +37,8 @@ const ASIDE =
   /[:)]| - | (?:which|when|if|after|with|plus|or(?! more| less| over| above)) /i;
 // "The fare, $80, is kept as credit" goes on about the same amount.
 const APPOSITION =
-  /^(?:[,)]| \([^)]*\))(?: which)?(?= (?:is|was|has|will|now|kept|held|\w+ed) )/i;
+  /^(?:[,)]| \([^)]*\))(?: which)?(?= (?:is|are|was|were|has|will|now|kept|held|\w+ed) )/i;
+const BRACKETED = /\((?![^()]*refundable)[^()]*\)/gi;
 const PART_OF = /^ (?:out )?of (?:your|the|an?)? ?(?:original )?$/i;
 
 const PLAN_YEAR =
@@ -54,7 +56,7 @@ function cuesAround(
   {passage, end, after}: Mention<Money>,
   before: string,
   kind: Kind,
-) {
+): (Cue<AmountRole> | undefined)[] {
   const cues = AMOUNT_CUES[kind === 'return_window' ? 'return' : 'held'];
   const nearest = cues.before.lastIn(before);
   return [
@@ -71,7 +73,7 @@ function cuesAround(
 
 function weigh(mention: Mention<Money>, kind: Kind): WeighedAmount {
   const {value, passage, lead, end} = mention;
-  const words = mention.before.replace(/\([^()]*\)/g, '');
+  const words = mention.before.replace(BRACKETED, '');
   const [before, after] = cuesAround(mention, words, kind);
   const isHeadline = lead === '' && end === passage.text.length;
   const label =
@@ -81,7 +83,7 @@ function weigh(mention: Mention<Money>, kind: Kind): WeighedAmount {
   const inFavour = Math.max(
     label,
     weightOf(after),
-    words === ' to ' && CHANGED_TO.occurIn(lead) ? WEIGHTS.changedTo : 0,
+    /^ to $/i.test(words) && CHANGED_TO.occurIn(lead) ? WEIGHTS.changedTo : 0,
   );
   const against = Math.min(label, 0) + Math.min(weightOf(after), 0);
   return {
@@ -99,6 +101,7 @@ function weigh(mention: Mention<Money>, kind: Kind): WeighedAmount {
       (inFavour > 0 && end === passage.text.length ? WEIGHTS.tabulated : 0) +
       (NAMES_HOLDING.occurIn(lead + mention.after) ? WEIGHTS.namesHolding : 0) +
       (PART_OF.test(words) ? WEIGHTS.whole : 0) +
+      (!before && words.endsWith(' -') ? WEIGHTS.subtracted : 0) +
       (EARLIER_AMOUNT.occurIn(words) ? WEIGHTS.earlier : 0),
   };
 }
@@ -108,7 +111,7 @@ export function weighAmounts(
   kind: Kind,
 ): WeighedAmount[] {
   const weighed = amounts.map(mention => weigh(mention, kind));
-  const heart = weighed.find(
+  const firstSure = weighed.find(
     ({weight}) => weight >= WEIGHTS.plainLabel,
   )?.passage;
   // Of two plan years' money, the older runs out first.
@@ -122,7 +125,7 @@ export function weighAmounts(
   return reweigh(
     weighed,
     ({passage}) =>
-      (isInFooter(passage, heart) ? WEIGHTS.footer : 0) +
+      (isInFooter(passage, firstSure) ? WEIGHTS.footer : 0) +
       (kind === 'fsa' && planYearOf(passage) > firstYear
         ? WEIGHTS.laterPlanYear
         : 0),

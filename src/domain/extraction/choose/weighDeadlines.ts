@@ -20,7 +20,7 @@ import {weightOfPlace, type Weighed} from './ranking';
 export interface Deadline extends Weighed<FoundDay>, Sense {
   otherReading?: Day;
   /** Worked out from a length of time. */
-  isCounted?: boolean;
+  isCounted: boolean;
 }
 
 const WEIGHTS = {
@@ -33,7 +33,9 @@ const WEIGHTS = {
 const NO_DEADLINE: Sense = {weight: -2, isTravelBy: false, isDuty: false};
 
 const USUAL_FSA_DEADLINE = /-(?:12-31|03-15)$/;
-const RANGE_LINK = /^ ?(?:-|~|to|through|thru|until) ?$/i;
+// The first day of a range may come with its hour.
+const RANGE_LINK =
+  /^(?:,? (?:at )?\d\d?:\d\d[a-z. ]{0,9})? ?(?:-|~|to|through|thru|until) ?$/i;
 
 function limitOfDate(
   {before, after, lead, value, passage, end}: Mention<ReadDate>,
@@ -71,7 +73,7 @@ function weigh(
   mention: Mention<unknown>,
   limit: number,
   kind: Kind,
-): Omit<Deadline, 'value'> {
+): Omit<Deadline, 'value' | 'isCounted'> {
   const {passage, lead} = mention;
   const sense =
     limit > 0 && !passage.isAdvert ? senseOf(mention, kind) : NO_DEADLINE;
@@ -83,45 +85,57 @@ function weigh(
   };
 }
 
+function statedDeadlines(
+  {dates, sentOn}: MessageDates,
+  kind: Kind,
+): Deadline[] {
+  return dates.flatMap(date => {
+    const {day, otherReading, isCasual} = date.value;
+    const weighed = weigh(date, limitOfDate(date, kind), kind);
+    return isCasual && weighed.weight <= 0
+      ? []
+      : {
+          ...weighed,
+          value: {day, countedFromToday: isCasual && !sentOn},
+          otherReading,
+          isCounted: false,
+        };
+  });
+}
+
+function countedDeadlines(
+  passages: Passage[],
+  {dates, sentOn}: MessageDates,
+  kind: Kind,
+  today: Day,
+): Deadline[] {
+  const periods = findMentions(passages, findPeriods)
+    .map(period => ({period, limit: limitOfPeriod(period)}))
+    .filter(({limit}) => limit > 0);
+  if (periods.length === 0) {
+    return [];
+  }
+  const startOf = periodStarts(passages, dates, kind, today);
+  return periods.flatMap(({period, limit}) => {
+    const start = startOf(period);
+    const from = isDay(start) ? start : sentOn;
+    const day = addPeriod(from ?? today, period.value);
+    const weighed = weigh(period, limit, kind);
+    // With its start still to come, the day is offered and never chosen.
+    const weight =
+      start === 'unknown' ? Math.min(weighed.weight, 0) : weighed.weight;
+    const value = {day, countedFromToday: !from};
+    return isDay(day) ? {...weighed, weight, value, isCounted: true} : [];
+  });
+}
+
 /** Every date and length of time in one message, as a day with a weight. */
-export function weighDeadlines(
+export const weighDeadlines = (
   passages: Passage[],
   found: MessageDates,
   kind: Kind,
   today: Day,
-): Deadline[] {
-  const stated = found.dates
-    .map(date => ({
-      ...weigh(date, limitOfDate(date, kind), kind),
-      value: {
-        day: date.value.day,
-        countedFromToday: date.value.isCasual && !found.sentOn,
-      },
-      otherReading: date.value.otherReading,
-    }))
-    .filter(({weight}, at) => weight > 0 || !found.dates[at]?.value.isCasual);
-  const periods = findMentions(passages, findPeriods).filter(
-    period => limitOfPeriod(period) > 0,
-  );
-  if (periods.length === 0) {
-    return stated;
-  }
-  const startOf = periodStarts(passages, found, kind, today);
-  const counted = periods.map(period => {
-    const start = startOf(period);
-    const from = isDay(start) ? start : found.sentOn;
-    const weighed = weigh(period, limitOfPeriod(period), kind);
-    return {
-      ...weighed,
-      // With its start still to come, the day is offered and never chosen.
-      weight:
-        start === 'unknown' ? Math.min(weighed.weight, 0) : weighed.weight,
-      value: {
-        day: addPeriod(from ?? today, period.value),
-        countedFromToday: !from,
-      },
-      isCounted: true,
-    };
-  });
-  return [...stated, ...counted.filter(({value}) => isDay(value.day))];
-}
+): Deadline[] => [
+  ...statedDeadlines(found, kind),
+  ...countedDeadlines(passages, found, kind, today),
+];

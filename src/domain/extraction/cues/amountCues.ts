@@ -1,4 +1,4 @@
-import {cueTable, phrases, type Cue} from './cueTable';
+import {anyOf, cueTable, phrases, type Cue} from './cueTable';
 import {HELD, PAYMENT_METHOD} from './moneyWords';
 
 export type AmountRole =
@@ -14,13 +14,18 @@ export type AmountRole =
 
 type AmountCue = Cue<AmountRole>;
 
+const PRICE = anyOf(
+  'order, purchase, fare, ticket, booking, payment, you paid',
+);
+
 const BOUND_BEFORE: AmountCue = {
   role: 'bound',
   weight: -8,
   reach: 0,
   words: `over, above, under, below, up to, from, at least, (?:more|less) than,
     exceed\\w*, as much as, (?<!to )spend, save, every, not, instead of,
-    rather than, in place of, less, minus, about, around, out of, orders of, (?<=\\()worth(?<=^ \\(worth)`,
+    rather than, in place of, less, minus, about, around, out of, orders of,
+    ^\\W*(?:which )?includ\\w+(?: an?)?`,
 };
 
 const FEE_BEFORE: AmountCue = {
@@ -29,8 +34,8 @@ const FEE_BEFORE: AmountCue = {
   reach: 3,
   words: `(?:balance|amount|total|payment) (?:due|owed|owing|payable|to pay),
     (?:outstanding|statement) balance, (?:left|remaining) to pay, fees?,
-    (?:sur)?charges?, penalty, shipping, delivery, postage, label, tax(?:es)?,
-    vat, [ghp]st, tip, discount, you saved, savings, bonus for, fine, copay, deductible, premium, change, owe(?! you), min(?:imum)?,
+    (?:sur)?charges?, penalty, deduction, deducting, shipping, delivery, postage, label, tax(?:es)?,
+    vat, [ghp]st, tip, discount, you saved, savings, fines?, copay, deductible, premium, change, owe(?! you), min(?:imum)?,
     max(?:imum)?, limit, cap(?:ped)?, carry ?over, roll ?over, (?:non-?|not )refundable`,
 };
 
@@ -38,7 +43,7 @@ const COST_AFTER: AmountCue = {
   role: 'cost',
   weight: -9,
   reach: 3,
-  words: `fees?, (?:sur)?charge, penalty, deduct\\w+, withheld, minimum, limit,
+  words: `fees?, (?:sur)?charges?, penalty, deduct\\w+, withheld, minimum, limit,
     (?:carr(?:y|ies)|rolls?) ?(?:over|into|forward), (?:is|was) due(?! to), discount`,
 };
 
@@ -81,16 +86,17 @@ const HELD_CUES = {
       role: 'remaining',
       weight: 10,
       reach: 2,
-      words: `(?:still|now) (?:have|has|got|holds?|worth|shows?|stands at),
-        there(?:'s| is) still, leav(?:es|ing), the (?:rest|other), down to`,
+      words: `(?:still|now|only) (?:have|has|got|holds?|worth|shows?|stands at),
+        there(?:'s| is) still, leav(?:es|ing), the (?:rest|other), down to, carried forward`,
     },
     {
       role: 'held',
       weight: 7,
       reach: 4,
       words: `(?:total|sum|combined|net|new|corrected|revised|final) (?:\\w+ )?(?:${HELD}|credited|value|figure),
-        (?:correct|corrected|right|final|approved) amount, ${HELD} total, its total,
-        (?<!(?:transaction|purchase|claim|order|payment|fee)s )totall?ing, for a total, should (?:be|have (?:been|said|read))(?= \\W*$)(?<!fare [a-z ]{9,16})`,
+        (?:correct|corrected|right|final|approved) amount, ${HELD} total,
+        (?<!(?:transaction|purchase|claim|order|payment|fee)s )totall?ing, for a total,
+        (?:${HELD}|amount|value|it) should (?:be|have (?:been|said|read))`,
     },
     {
       role: 'spent',
@@ -117,7 +123,7 @@ const HELD_CUES = {
       role: 'cost',
       weight: -5,
       reach: 3,
-      words: `paid, pay, payment, prices?, priced, costs?, fares?, charged, billed,
+      words: `paid, pay, payment, prices?, priced, costs?, fares?, charged, billed, declined,
         bill, invoice, rate, subtotal, orders?, purchases?, purchas(?:ed|ing), bought(?! you), buy(?:ing)?, basket, elect\\w+, contribut\\w+, deposits, estimate\\w*, quoted?,
         refunded, repaid, transfer, cash refund, ${PAYMENT_METHOD}`,
     },
@@ -130,7 +136,7 @@ const HELD_CUES = {
         placed, deposited, hold(?:ing)?, moved, converted, owe you, difference,
         (?:we|i)(?:'ve| have), (?:sent|given|gave|giving|gifted) you, you have,
         you've got, here(?:'s| is)(?! wh| how), there(?:'s| is), your share, entitled to,
-        set aside(?= \\W*$), popped, dropped, arranged, you get, card has, accept, enjoy, (?:use|spend|redeem|claim) your`,
+        set aside(?= \\W*$), arranged, you get, card has, accept, enjoy, (?:use|spend|redeem|claim) your`,
     },
   ]),
   after: cueTable<AmountRole>([
@@ -168,12 +174,18 @@ const HELD_CUES = {
         'to (?:spend|use), expir\\w+, gift, refund, waiting, on us, towards?',
     },
     COST_AFTER,
+    // A price that was turned into a credit.
+    {
+      role: 'held',
+      weight: 4,
+      reach: 1,
+      words: `${PRICE} (?:\\w+ ){0,4}(?:into|as|now|to an?) (?:\\w+ ){0,3}${HELD}(?! of| worth| for)`,
+    },
     {
       role: 'cost',
       weight: -6,
       reach: 1,
-      words: `order, purchase, fare, ticket, bill, booking, payment, election,
-        you (?:paid|spent|elected|set aside|put in|contributed), shopping trip, cash refund, in cash`,
+      words: `${PRICE}, bill, election, you (?:spent|elected|set aside|put in|contributed), cash refund, in cash`,
     },
     BOUND_AFTER,
     SHARE_AFTER,
@@ -227,7 +239,7 @@ const RETURN_CUES = {
       role: 'refund',
       weight: 9,
       reach: 0,
-      words: 'back, refund, (?:will be|is) refund\\w+',
+      words: 'back, refund, (?:will be|is|are) (?:fully )?refund\\w+',
     },
     {
       role: 'total',
@@ -247,9 +259,9 @@ export const PLAIN_LABEL = phrases('amount, amt, value, sum');
 
 /** Before an amount that is not the holder's now: an earlier one, a mistake or a rule. */
 export const EARLIER_AMOUNT = phrases(`
-  (?:original(?:ly)?|previous(?:ly)?|prior|opening|starting|started|beginning|initial(?:ly)?|old|earlier|face)(?:\\W+\\w+){0,3}\\W*$,
+  (?:original(?:ly)?|previous(?:ly)?|prior|opening|starting|started|beginning|initial(?:ly)?|old|earlier)(?:\\W+\\w+){0,3}\\W*$,
   (?:maximum|minimum|typical|average)(?:\\W+\\w+){0,7}\\W*$,
-  balance (?:was|before)[\\w ]{0,20}\\W*$, (?:mistakenly|incorrectly|wrongly|thought|said|showed|listed|told you)(?:\\W+\\w+){0,5}\\W*$`);
+  balance (?:was|before|brought)[\\w ]{0,20}\\W*$, (?:mistakenly|incorrectly|wrongly|thought|said|showed|listed|told you)(?:\\W+\\w+){0,5}\\W*$`);
 
 export const NAMES_HOLDING = phrases(HELD);
 

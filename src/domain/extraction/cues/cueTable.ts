@@ -18,7 +18,7 @@ export interface CueTable<Role extends string> {
   allIn(text: string): Cue<Role>[];
 }
 
-export interface Phrases {
+interface Phrases {
   occurIn(text: string): boolean;
 }
 

@@ -1,5 +1,5 @@
 import {cueTable, phrases} from './cueTable';
-import {GIVING_BACK, HELD, PAYMENT_METHOD} from './moneyWords';
+import {GIVING_BACK, HELD, PAYMENT_METHOD, REVERTS} from './moneyWords';
 
 /** What has to be done by then. */
 export const ACTIONS = cueTable([
@@ -9,7 +9,7 @@ export const ACTIONS = cueTable([
     words: `(?:travel\\w*|fly|flown|sail\\w*|depart\\w*|trips?|journeys?|stays?|check-in)(?! (?:${HELD}|bank|valid|open|active|good|in your|on your)),
       for flights`,
   },
-  {role: 'last', weight: 1, words: 'valid, expir\\w+'},
+  {role: 'expire', weight: 1, words: `valid, expir\\w+, ${REVERTS}`},
   {role: 'grace', weight: 3, words: 'grace'},
   {
     role: 'book',
@@ -19,7 +19,7 @@ export const ACTIONS = cueTable([
   {
     role: 'file',
     weight: 2,
-    words: `claim\\w*, submi\\w+, fil(?:e|ed|ing), receipts?(?<!(?:with|this|of) receipt), paperwork, run-?out,
+    words: `claim your \\w+, claim\\w*, submi\\w+, fil(?:e|ed|ing), receipts?(?<!(?:with|this|of) receipt), paperwork, run-?out,
       reimbursement, requests?, forms?, documentation, upload`,
   },
   {
@@ -45,7 +45,7 @@ export const ACTIONS = cueTable([
     weight: 3,
     words: `use[ds]?, usable, utili[sz]\\w+, towards?, spen[dt]\\w*, redeem\\w*, redemption, appl(?:y|ied), incur\\w*,
       honou?r\\w*, exchanged, activate, cash(?:ed)?(?= it| by| in| within), purchases?(?! date), buy,
-      services?, expenses, enjoy, shop, accepted, works, yours`,
+      services?, expenses, enjoy, shop, accepted, works, yours, (?<=(?:provided|long as) you )\\w+`,
   },
   {
     role: 'other',
@@ -53,7 +53,7 @@ export const ACTIONS = cueTable([
     reach: 6,
     words: `arriv(?:e|es|ing|al), expect\\w*, estimated, deliver(?:y)?, ships?, shipping, dispatch, reload, top up, upgrade, reschedule, appeal, dispute, pre-?order,
       be (?:delivered|shipped|ready|sent|added|issued|credited|processed|paid in\\w*|refunded to|charged|billed),
-      reach(?:es)? you\\w*, with you, appear, (?:will|should) show, pay(?! with| for), payment, renew\\w*, repl(?:y|ies), respond, rsvp,
+      reach(?:es)? you\\w*, with you, appear, (?:will|should) show, pay(?! with| for), if paid, payment, renew\\w*, repl(?:y|ies), respond, rsvp,
       enrol\\w*, register, sign up, enter by, order by, order before, closed, cancel, review(?: your \\w+)?, seats?, check in online, tell us (?:how|about|what)`,
   },
 ]);
@@ -67,7 +67,7 @@ export const SUBJECTS = cueTable([
     words: `offers?, promotion, discount, coupon, prices?(?= valid| good| held), fares?(?= expir| valid), points, miles,
       status, tier, membership, subscription, (?<!(?:night|day|sleep|home) )trial, warranty, (?<!back )guarantee, cover, passports?,
       prescription, licen[cs]e, password, link, quote, statement, enrol?lment, insurance, your policy,
-      (?:benefits?|plastic|physical) card, card on file, paid with card, (?:credit|debit|payment) card`,
+      (?:benefits?|plastic|physical) card, card on file, (?:credit|debit|payment) card`,
   },
   {
     role: 'held',
@@ -80,6 +80,8 @@ export const SUBJECTS = cueTable([
     words: `returns?(?= window| period| policy| deadline| label), label, authori[sz]ation, rma, right of \\w+`,
   },
   {role: 'payment', weight: 0, words: PAYMENT_METHOD},
+  // The plastic of an FSA or a purchase; with any other kind, the money itself.
+  {role: 'payment', weight: 1, words: '(?<!use )your (?:fsa )?card'},
 ]);
 
 /** Before a deadline that no longer holds. */
@@ -94,8 +96,9 @@ export const REVISED = phrases(
   'now, (?:new|revised|updated|correct|corrected) (?:\\w+[ -]){0,2}(?:expir\\w+|deadline|date), extended',
 );
 
+/** Not of the price paid for a voucher, which outlives what the voucher is worth. */
 export const NEVER_ENDS =
-  phrases(`(?:never|not|\\w+n't) (?:ever )?(?:expires?|lapses?|runs? out),
+  phrases(`(?:never|not|\\w+n't)(?<!paid [\\w' ]{3,20}) (?:ever )?(?:expires?|lapses?|runs? out),
   (?:no|without an?|\\w+n't have an?|not have an?) (?:expir\\w+|deadline|end date|time limit|use-by),
   (?:expir\\w+|valid until)(?: date)?\\W+(?:never|none|n/a), indefinitely, whenever you (?:like|want)(?! (?:before|until|up|in|within))`);
 
@@ -111,7 +114,7 @@ export const DUTY = phrases(
 
 /** Words that can only point back to the money, or a label that stands for it. */
 export const POINTS_TO_HOLDING =
-  phrases(`it, they, them, yours, this one, card, code, label, ${HELD}, money,
+  phrases(`it, they, them, yours, card, code, label, ${HELD}, money,
   you(?:'ve got|'ll have| have), ^(?:\\w+\\W+){0,2}\\w+(?=\\W*$)`);
 
 /** "We'll post it by Friday" is the issuer's promise; "we'll hold it until Friday" is a deadline. */

@@ -13,7 +13,7 @@ export const TOPICS = cueTable<Topic>([
   {
     role: 'unnamed',
     weight: 1,
-    words: `(?:got|received|processed) your return, return (?:is|was|has been) (?:complete|received|processed),
+    words: `(?<!not |n't |yet )(?:got|received|processed) your return, return (?:is|was|has been) (?:complete|received|processed),
       return (?:window|period) (?:has |had )?(?:closed|passed|ended), (?:outside|past|after) (?:\\S+ ){1,2}return,
       (?:you|for) (?:sent|brought|sending|bringing)`,
   },
@@ -21,8 +21,8 @@ export const TOPICS = cueTable<Topic>([
     role: 'none',
     weight: 6,
     words: `(?:refunded|(?:been|was|we've|we have|we) (?:issued|sent|processed|credited|returned|paid)|on its way)(?: \\S+){0,7} to (?:your|the) ${PAYMENT_METHOD},
-      (?:payment|amount|balance) (?:is )?(?:due|owed), minimum payment, past due, overdue,
-      (?:statement|outstanding) balance, auto-?pay, will (?:auto\\w*[ -])?renew, renews, trial (?:ends|is ending), we(?:'ll| will) charge,
+      (?:payment|amount|balance) (?:is )?(?:due|owed), minimum payment, past due, overdue, net pay, pay ?(?:slip|stub),
+      (?:statement|outstanding) balance, auto-?pay, will (?:auto\\w*[ -])?renew, renews, renew (?:now|today|by|before), trial (?:ends|is ending), we(?:'ll| will) charge,
       your (?:\\w+ )?(?:bill|invoice) is,
       fully (?:used|redeemed|spent), used (?:up|in full), no (?:remaining )?balance`,
   },
@@ -39,9 +39,14 @@ export const TOPICS = cueTable<Topic>([
       (?:health|care|medical) (?:spending|savings|reimbursement), plan year`,
   },
   {
+    role: 'fsa',
+    weight: 2,
+    words: 'dates? of service, (?:eligible|incur) expenses, run-?out',
+  },
+  {
     role: 'flight_credit',
     weight: 4,
-    words: `(?:flight|airline|air) (?:e-?)?(?:credits?|vouchers?|funds?), ecredits?, emd, travel (?:bank|funds?), unused ticket`,
+    words: `(?:flight|airline|air) (?:e-?)?(?:credits?|vouchers?|funds?), ecredits?, emd, travel (?:bank|funds?), (?:unused|open) ticket`,
   },
   {
     role: 'gift_card',
@@ -79,7 +84,8 @@ export const TOPICS = cueTable<Topic>([
   {
     role: 'unnamed',
     weight: 1,
-    words: 'balance, refund, to spend, (?:spend|use|redeem) (?:it|them)',
+    words: `balance, refund, value, you(?:'ve| have)? earned, to spend,
+      (?:spend|use|redeem) (?:it|them), be (?:used|spent|redeemed)`,
   },
 ]);
 
@@ -112,6 +118,6 @@ export const TRADES = cueTable<Kind>([
   },
 ]);
 
-/** Small print names kinds that the money is not, or cannot buy. */
+/** Says what the money is not, what it cannot buy or what need not be done. */
 export const DISCLAIMER =
-  /(?:(?:not|n't) (?:an?|be (?:used|applied|combined|returned|exchanged|redeemed)|(?:valid|good) (?:on|for))|exclud\w+|after that|if you cancel)\b.*/i;
+  /(?:(?:not|n't) (?:an?|be (?:used|applied|combined|returned|exchanged|redeemed)|(?:valid|good) (?:on|for))|exclud\w+|after that|if you cancel)\b.*|(?:no need|(?:not|n't) (?:need|have)) to\b[\w ]*/i;

@@ -3,9 +3,9 @@ import {phrases} from './cueTable';
 const capitals = (words: string) => new Set(words.toUpperCase().split(/\s+/));
 
 /** A full stop after one of these ends no sentence. */
-export const ABBREVIATIONS = capitals(`jan feb mar apr jun jul aug sep sept oct
-  nov dec mon tue tues wed thu thur thurs fri sat sun mr mrs ms dr st no nr ref
-  co inc ltd bros rs fr kr rp dhs exp approx incl excl est bal avail amt acct`);
+export const ABBREVIATIONS = capitals(`mon tue tues wed thu thur thurs fri sat
+  sun mr mrs ms dr st no nr ref co inc ltd bros rs fr kr rp dhs exp approx incl
+  excl est bal avail amt acct`);
 
 /** A line break beside one of these is in the middle of a sentence. */
 export const JOINING_WORDS = capitals(`a an the your our of for to by until till

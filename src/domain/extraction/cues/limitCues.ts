@@ -1,8 +1,8 @@
 import {anyOf, cueTable, phrases} from './cueTable';
-import {HELD} from './moneyWords';
+import {HELD, REVERTS} from './moneyWords';
 
 const ENDING = `(?:expir|laps|forfeit|disappear|vanish)\\w*, exp, void, validity,
-  (?:runs?|ran|running) out, goes away, (?:drops?|falls?) off, times out, resets?,
+  (?:runs?|ran|running) out, goes away, ${REVERTS}, (?:drops?|falls?) off, times out, resets?,
   (?:be|is|are|gets?) (?:removed|withdrawn|wiped|lost|gone|deactivated), lose (?:it|them), deadline, cut-?off,
   (?:last|final) (?:\\w+ )?(?:day|date|chance)(?! of (?:work|employment))`;
 
@@ -32,7 +32,7 @@ export const LIMIT_BEFORE_DAY = cueTable([
     weight: 3,
     reach: 5,
     words: `by, until, till?, through, thru, before, (?:later|latest) (?:than|on),
-      up ?to, prior to, ends?, ended, ending(?! in| \\d), closes, will close, close on, shuts, finishes, ceases, (?:runs?|lasts?) to, latest, due, stops? working`,
+      up ?to, prior to, between now and, ends?, ended, ending(?! in| \\d), closes, will close, close o[nf], shuts, finishes, ceases, (?:runs?|lasts?) to, latest, due, stops? working`,
   },
   {role: 'limit', weight: 3, reach: 0, words: 'valid, redeemable, usable'},
   {role: 'limit', weight: 2, reach: 1, words: 'after, past, beyond'},
@@ -47,7 +47,7 @@ export const LIMIT_BEFORE_DAY = cueTable([
     role: 'start',
     weight: -4,
     reach: 2,
-    words: `from, since, as of, start\\w*, begin\\w*, opens?, issued?, dated, placed,
+    words: `from(?! your), since, as of, start\\w*, begin\\w*, opens?, issued?, dated, placed,
       purchased, ordered, delivered, added, activated, effective, sent`,
   },
 ]);
@@ -81,7 +81,7 @@ export const LIMIT_BEFORE_PERIOD = cueTable([
     role: 'limit',
     weight: 2,
     reach: 2,
-    words: `for, in, after, up to, next, window, policy, period, over, returns`,
+    words: `for, in, after, up to, next, window, policy, period, lifetime, duration, over, returns`,
   },
 ]);
 
@@ -94,11 +94,11 @@ export const LIMIT_AFTER_PERIOD = cueTable([
     words:
       'ago, before, prior, ahead, in advance, notice, warranty, guarantee (?:expires|ends|runs), of inactivity, subscription, plan',
   },
+  {role: 'limit', weight: 2, reach: 3, words: 'returns?, window'},
   {
     role: 'limit',
     weight: 2,
     reach: 1,
-    words:
-      'left, remaining, grace, returns?, refund, money-back, window, validity, trial, to',
+    words: 'left, remaining, grace, refund, money-back, validity, trial, to',
   },
 ]);

@@ -18,8 +18,11 @@ export const AMOUNT = '[^\\s\\d]{0,3} ?\\d[\\d,.]{0,12}(?: ?[^\\s\\w])?';
 /** Ways to say that goods go back for a refund, without the word "return". */
 export const GIVING_BACK = anyOf(`
   (?:sen[dt]|sending|bring|brought|ship|shipped|post|posted|mail|mailed|hand|taken?|can (?:come|go))(?: \\S+){0,4} back,
-  money[ -]back, changed?[ -](?:of|your)[ -](?:mind|heart), second thoughts, withdraw from,
+  money[ -]back, get your ${AMOUNT} back, changed?[ -](?:of|your)[ -](?:mind|heart), second thoughts, withdraw from,
   right (?:of|to) (?:withdraw\\w*|cancel\\w*), cooling[ -]off, (?:night|sleep|home|risk-free) trial, try-on`);
+
+export const REVERTS =
+  '(?:returned|go(?:es)? back|reverts?) to (?:the|your) (?:sender|employer|plan)';
 
 /** A quick, loose test of whether a line could matter. */
 export const TELLING_WORD =

@@ -34,7 +34,7 @@ export const START_EVENTS = cueTable<StartEvent>([
     role: 'issue',
     weight: 0,
     words:
-      'issu\\w+, added, activat\\w+, loaded, credited, created, granted, awarded, earned, sent, approv\\w+, posted, effective, valid from, (?:note|voucher|credit|certificate) date, starts?',
+      'issu\\w+, added, activat\\w+, loaded, deposited, credited, created, granted, awarded, earned, sent, approv\\w+, posted, effective, valid from, (?:note|voucher|credit|certificate) date, starts?',
   },
   {role: 'cancellation', weight: 0, words: 'cancel\\w*'},
   {

@@ -21,6 +21,9 @@ const NOT_MONEY_AFTER =
   /^(?: ?%|[km]\b| ?(?:million|billion|points|pts|miles)|[/:]\d)/i;
 const UNSIGNED_LABEL =
   /\b(?:bal(?:ance)?|amount|value|total|credit|refund|remaining|available)(?: \(\w{3}\)| is| of)?:? $/i;
+// "A dollar amount" and "a five pound bag" are no sums.
+const CURRENCY_NAME =
+  /\b(?:dollars?|euros?|pounds|bucks|quid)\b(?<!\b(?:an?|next) \w+)/gi;
 
 function amountsInDigits({text, previous}: Passage): Span<WrittenAmount>[] {
   const spans: Span<WrittenAmount>[] = [];
@@ -52,21 +55,19 @@ function amountsInDigits({text, previous}: Passage): Span<WrittenAmount>[] {
 }
 
 const amountsInWords = ({text}: Passage): Span<WrittenAmount>[] =>
-  allMatches(/\b(?:dollars|euros|pounds|bucks|quid)\b/gi, text).flatMap(
-    ({0: name, index}) => {
-      const number = numberInWordsBefore(text, index);
-      return number
-        ? {
-            value: {
-              digits: String(number.count),
-              currencies: currenciesOf(name) ?? [],
-            },
-            start: number.start,
-            end: index + name.length,
-          }
-        : [];
-    },
-  );
+  allMatches(CURRENCY_NAME, text).flatMap(({0: name, index}) => {
+    const number = numberInWordsBefore(text, index);
+    return number
+      ? {
+          value: {
+            digits: String(number.count),
+            currencies: currenciesOf(name) ?? [],
+          },
+          start: number.start,
+          end: index + name.length,
+        }
+      : [];
+  });
 
 /** Null for what the form would refuse, except that an empty balance is worth knowing of. */
 function toMoney(digits: string, currency: string): Money | null {
@@ -87,7 +88,6 @@ function toMoney(digits: string, currency: string): Money | null {
 
 export function findAmounts(
   passages: Passage[],
-  text: string,
   deviceCurrency: string,
 ): Mention<Money>[] {
   const written = findMentions(passages, passage =>
@@ -95,7 +95,7 @@ export function findAmounts(
       (a, b) => a.start - b.start,
     ),
   );
-  const stated = [...new Set(statedCurrencies(text))];
+  const stated = statedCurrencies(passages.map(({text}) => text).join('\n'));
   // "$50" in the subject is the "CA$50.00" of the body.
   const spelledOut = new Map(
     written

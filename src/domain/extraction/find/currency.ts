@@ -18,11 +18,14 @@ export function currenciesOf(sign: string): string[] | undefined {
 }
 
 /** The currencies of "All amounts are in Canadian dollars" and "Amount (CAD)". */
-export const statedCurrencies = (text: string): string[] =>
-  allMatches(STATEMENT, text).flatMap(([, name, code]) => {
-    const options = currenciesOf(name ?? code ?? '');
-    return options?.length === 1 ? options : [];
-  });
+export const statedCurrencies = (text: string): string[] => [
+  ...new Set(
+    allMatches(STATEMENT, text).flatMap(([, name, code]) => {
+      const options = currenciesOf(name ?? code ?? '');
+      return options?.length === 1 ? options : [];
+    }),
+  ),
+];
 
 /** Settles a shared sign: by the text, else the device, else its commonest meaning. No sign can be anything. */
 export function settleCurrency(

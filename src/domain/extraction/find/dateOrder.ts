@@ -1,5 +1,6 @@
 import {MONTH_FIRST_REGIONS} from '../cues/calendarWords';
 import {allMatches} from '../text/allMatches';
+import type {Message} from '../text/messages';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -11,8 +12,11 @@ const isOnlyDay = (part = ''): boolean =>
 const canBeMonth = (part = ''): boolean =>
   /^(?:0?[1-9]|1[0-2]|mm)$/i.test(part);
 
-/** The order that a text gives away, with a date such as 14/12/2027 or with "DD/MM/YY". */
-export function orderShownBy(text: string): DateOrder | null {
+/** The order that mail gives away, with a date such as 14/12/2027 or with "DD/MM/YY". */
+export function orderShownBy(messages: Message[]): DateOrder | null {
+  const text = messages
+    .flatMap(({sent, subject, lines}) => [sent, subject, lines.join('\n')])
+    .join('\n');
   const lead = allMatches(NUMERIC_DATE, text).reduce(
     (sum, [, first, , second]) =>
       sum +

@@ -26,7 +26,8 @@ export function findDates(
   today: Day,
   usualOrder: DateOrder,
 ): MessageDates {
-  const order = orderShownBy(message.lines.join('\n')) ?? usualOrder;
+  // The header's date may be in the order of whoever forwarded it.
+  const order = orderShownBy([{...message, sent: ''}]) ?? usualOrder;
   const sentOn =
     findWrittenDates(message.sent)
       .filter(({value}) => value.shape !== 'casual')

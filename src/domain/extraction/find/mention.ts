@@ -24,7 +24,7 @@ const LOOK_AHEAD = 80;
 const EXCERPT_SIDE = 36;
 
 const TRAILING_LABEL = /^(?::| -) (\D+)$/;
-const IS_COMPLETE = /[.!?]$|: .*\d|[.,]\d\d$/;
+const IS_COMPLETE = /[.!]$|: .*\d|[.,]\d\d$/;
 
 const hasWords = (text: string): boolean => /[a-z]{2}/i.test(text);
 

@@ -3,7 +3,14 @@ import {addDays, dayOf, dayParts, isDay, type Day} from '../../days';
 import type {DateOrder} from './dateOrder';
 import type {WrittenDate} from './writtenDates';
 
-export interface DateSetting {
+interface DateParts {
+  year: number;
+  month: number;
+  date: number;
+  hasYear: boolean;
+}
+
+interface DateSetting {
   /** The day on which the words were written. */
   writtenOn: Day;
   order: DateOrder;
@@ -20,7 +27,10 @@ const LONGEST_CARD_LIFE_YEARS = 10;
 /** A date with no year that went by this recently is not next year's. */
 const RECENT_DAYS = 30;
 
-function parse(text: string, {writtenOn}: DateSetting) {
+function askChrono(
+  text: string,
+  {writtenOn}: DateSetting,
+): DateParts | undefined {
   const {year, month, date} = dayParts(writtenOn);
   const [result] = casual.parse(text, new Date(year, month - 1, date, 12), {
     forwardDate: true,
@@ -37,7 +47,7 @@ function parse(text: string, {writtenOn}: DateSetting) {
 }
 
 function readDay(text: string, setting: DateSetting): Day[] {
-  const parts = parse(text, setting);
+  const parts = askChrono(text, setting);
   if (!parts) {
     return [];
   }

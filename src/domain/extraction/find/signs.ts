@@ -1,7 +1,12 @@
 import {WORDLIKE_CODES} from '../cues/currencySigns';
 import {currenciesOf} from './currency';
 
-export interface Signs {
+interface Sign {
+  currencies: string[];
+  length: number;
+}
+
+interface Signs {
   currencies: string[];
   lengthBefore: number;
   lengthAfter: number;
@@ -12,7 +17,7 @@ const BEFORE = [
   /\b([a-z]{3}) ?[$£€¥] ?$/i,
   /\b([a-z.]{1,4} ?[$¥]) ?$/i,
   /([^\w\s]) ?$/,
-  /(?<![^\s(:+-])([a-zł]{1,4})\.? ?$/i,
+  /(?<![^\s(:+-]|\w-)([a-zł]{1,4})\.? ?$/i,
 ];
 const AFTER = [
   /^(?:[.,/]-{1,2})? ?[$£€]? ?\(?([a-z]{3})\b\)?/i,
@@ -28,7 +33,7 @@ const isWord = (sign: string, digits: string): boolean =>
   (WORDLIKE_CODES.includes(sign.toUpperCase()) &&
     (sign !== sign.toUpperCase() || digits.length < 3));
 
-function readSign(text: string, shapes: RegExp[], digits: string) {
+function readSign(text: string, shapes: RegExp[], digits: string): Sign | null {
   for (const shape of shapes) {
     const match = shape.exec(text);
     const sign = match?.[1];
@@ -49,11 +54,11 @@ export function signAround(
   const before = readSign(left.slice(-LONGEST_BEFORE), BEFORE, digits);
   const after = readSign(right, AFTER, digits);
   // In "order 7741 EUR 20" the sign belongs to the next number.
-  const isNextOnes =
+  const belongsToNext =
     after !== null &&
     /^\.? ?\d/.test(right.slice(after.length)) &&
     (before !== null || !/[.,]/.test(digits));
-  const own = isNextOnes ? null : after;
+  const own = belongsToNext ? null : after;
   // "R4TQ" and "K4EUR" are booking codes.
   const isCode = before
     ? !own && /[a-z]$/i.test(left) && /^(?:[a-z]|-\w)/i.test(right)

@@ -27,7 +27,7 @@ const SHAPES = {
   casual: `(?:today|tonight|tomorrow|(?:this |next )?${WEEKDAY})\\b`,
 } as const;
 
-export type DateShape = keyof typeof SHAPES;
+type DateShape = keyof typeof SHAPES;
 
 export interface WrittenDate {
   shape: DateShape;

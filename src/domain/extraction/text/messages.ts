@@ -19,7 +19,7 @@ interface Opening {
 }
 
 const HEADER_LINE =
-  /^(?:(from|de|von|van)|(subject|objet|betreff|asunto|onderwerp)|(date|sent|datum|gesendet|envoyé|fecha)|to|cc|bcc|à|an|aan|para|reply-to|importance|attachments|mime-version|message-id|(?:x|content)-[\w-]{1,30}) ?:\s*(.*)/i;
+  /^(?:(from|d[ae]|von|van)|(subject|objet|oggetto|betreff|ass?unto|onderwerp)|(dat[ae]|sent|datum|gesendet|envoyé|fecha)|to|cc|bcc|[aà]|an|aan|para|reply-to|importance|attachments|mime-version|message-id|(?:x|content)-[\w-]{1,30}) ?:\s*(.*)/i;
 const NAME_AND_ADDRESS = /^[^<>:]{1,80}<[^<>@ ]{1,64}@[^<> ]{1,80}>/;
 const ATTRIBUTION =
   /^On (.{6,60}\d(?: ?[ap]\.?m\.?)?),? ([^\d\s].{0,140}) wrote:$/i;
@@ -28,14 +28,12 @@ const FORWARD_SUBJECT = /^(?:fwd?|tr|wg):/i;
 const LONGEST_HEADER = 20;
 const LONGEST_FIELD = 300;
 
-function readHeaderBlock(
-  lines: string[],
-  at: number,
-  isFirst: boolean,
-): Opening | null {
+function readHeaderBlock(lines: string[], at: number): Opening | null {
   const header: Header = {};
+  // Some programs put an empty line after each field.
+  const step = lines[at + 1] === '' ? 2 : 1;
   let lineCount = 0;
-  for (; lineCount < LONGEST_HEADER; lineCount += 1) {
+  for (; lineCount < LONGEST_HEADER; lineCount += step) {
     const [line, sender, subject, sent, value] =
       HEADER_LINE.exec(lines[at + lineCount] ?? '') ?? [];
     if (!line || line.length > LONGEST_FIELD) {
@@ -45,10 +43,12 @@ function readHeaderBlock(
       header[sender ? 'sender' : subject ? 'subject' : 'sent'] ??= value;
     }
   }
-  // Further down, "From:" may as well be an airport or the giver of a gift.
-  const isHeader = isFirst
-    ? lineCount > 0
-    : header.sender && (header.subject || header.sender.includes('@'));
+  // Further down, or below "To:", "From:" may be an airport or the giver of a gift.
+  const isHeader =
+    at === 0 && !/^to:/i.test(lines[0] ?? '')
+      ? lineCount > 0
+      : header.sender?.includes('@') ||
+        (header.subject && (header.sender ?? header.sent));
   return isHeader ? {header, lineCount} : null;
 }
 
@@ -125,7 +125,7 @@ export function splitMessages(text: string): Message[] {
     const opening =
       line === ''
         ? null
-        : (readHeaderBlock(lines, at, at === 0) ??
+        : (readHeaderBlock(lines, at) ??
           readAttribution(lines, at) ??
           readWebmailHeader(lines, at));
     if (opening) {

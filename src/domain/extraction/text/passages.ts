@@ -18,36 +18,44 @@ export interface Passage {
   section: number;
 }
 
-// The stops in "16. Nov. 2027" and "16. 11. 2027" end no sentence.
+// The stops in "Nov. 16", "16. Nov. 2027" and "16. 11. 2027" end no sentence.
 const BREAK = new RegExp(
-  `([.!?]"?) +(?!${MONTH}\\.? \\d{4}|(?:\\d\\d?\\. )?20\\d\\d\\b)| [|•·] `,
+  `([.!?]"?) +(?!${MONTH}\\.? \\d{4}|(?:\\d\\d?\\. )?20\\d\\d\\b|(?<=\\b${MONTH}\\. )\\d)| [|•·] `,
   'gi',
 );
+const LONGEST_ABBREVIATION = 7;
 
-function splitSentences(line: string): string[] {
-  return line
+function isAbbreviation(text: string, stopAt: number): boolean {
+  const tail = text.slice(Math.max(stopAt - LONGEST_ABBREVIATION, 0), stopAt);
+  const [word = ''] = /[a-z]*$/i.exec(tail) ?? [];
+  return word.length === 1 || ABBREVIATIONS.has(word.toUpperCase());
+}
+
+const splitSentences = (line: string): string[] =>
+  line
     .replace(/\s\s+|\t/g, ' ')
     .replace(
       BREAK,
-      (gap: string, stop: string | undefined, at: number, text: string) => {
-        const [word = ''] =
-          stop === '.'
-            ? (/[a-z]*$/i.exec(text.slice(Math.max(at - 7, 0), at)) ?? [])
-            : [];
-        return word.length === 1 || ABBREVIATIONS.has(word.toUpperCase())
-          ? gap
-          : `${stop ?? ''}\n`;
-      },
+      (gap: string, stop: string | undefined, at: number, text: string) =>
+        stop === '.' && isAbbreviation(text, at) ? gap : `${stop ?? ''}\n`,
     )
     .split('\n');
-}
+
+/** A few words on their own, such as "Sponsored", speak for the paragraph below. */
+const isAdvertHeading = (passage?: Passage): boolean =>
+  passage !== undefined &&
+  passage.isAdvert &&
+  /^[a-z ]{1,24}$/i.test(passage.paragraph.join()) &&
+  ADVERT.occurIn(passage.text);
 
 export function splitPassages(message: Message): Passage[] {
   const passages: Passage[] = [];
   let section = 0;
-  const subject = message.subject === '' ? [] : [[`${message.subject}.`]];
+  // With a stop at its end, the subject is no label for the first line.
+  const subject =
+    message.subject === '' ? [] : [[message.subject.replace(/[^.!]$/, '$&.')]];
   for (const paragraph of [...subject, ...unwrap(labelTables(message.lines))]) {
-    let isAdvert = false;
+    let isAdvert = isAdvertHeading(passages.at(-1));
     for (const text of paragraph.flatMap(splitSentences)) {
       // An advert runs to the end of its paragraph, or until the holder's money comes up again.
       isAdvert = (isAdvert || ADVERT.occurIn(text)) && !OWNERSHIP.occurIn(text);

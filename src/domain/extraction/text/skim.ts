@@ -3,6 +3,8 @@ import type {Message} from './messages';
 
 const BLOCK_LENGTH = 1_500;
 const READ_FROM_EACH_END = 8_000;
+// Up to the end of a sentence, else of a word.
+const PIECE = /\S.{0,999}(?:[.!?](?= )|$)|\S.{0,999}(?= )|\S{1,999}/g;
 
 interface Block {
   message: Message;
@@ -10,10 +12,16 @@ interface Block {
   length: number;
 }
 
+/** Text copied from a web page may have lost its line breaks. */
+const piecesOf = (line: string): string | string[] =>
+  line.length > BLOCK_LENGTH ? (line.match(PIECE) ?? []) : line;
+
 function blocksOf(message: Message): Block[] {
-  let block: Block = {message, lines: [], length: 0};
+  const {sender, subject, sent} = message;
+  const headerLength = sender.length + subject.length + sent.length;
+  let block: Block = {message, lines: [], length: headerLength};
   const blocks = [block];
-  for (const line of message.lines) {
+  for (const line of message.lines.flatMap(piecesOf)) {
     if (block.length > BLOCK_LENGTH) {
       block = {message, lines: [], length: 0};
       blocks.push(block);

@@ -16,6 +16,7 @@ const isColumnName = (text: string): boolean =>
   text !== '' &&
   text.length <= LONGEST_CELL &&
   !/\d|[,!?]$|: /.test(text) &&
+  !CELL_GAP.test(text) &&
   COLUMN_NAMES.occurIn(text);
 
 const cellsOf = (line = ''): string[] =>

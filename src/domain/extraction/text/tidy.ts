@@ -48,6 +48,13 @@ const INVISIBLE =
 const rewrite = (text: string, rewrites: Rewrites): string =>
   rewrites.reduce((done, [from, to]) => done.replace(from, to), text);
 
+function plainLineEnds(text: string): string {
+  const plain = text.replace(/\r\n?/g, '\n').trim();
+  // Some programs double every line end when copying.
+  const isDoubled = plain.includes('\n\n\n\n') && !/[^\n]\n[^\n]/.test(plain);
+  return isDoubled ? plain.replace(/\n\n/g, '\n') : plain;
+}
+
 const decodeEntities = (text: string): string =>
   text.replace(
     /&(?:#(x[\da-f]{1,5}|\d{1,6})|([a-z]{2,8}));/gi,
@@ -63,7 +70,7 @@ function decodeQuotedPrintable(text: string): string {
     return text;
   }
   return text
-    .replace(/[=]\n/g, '')
+    .replace(/[=]\n(?:>+ ?)?/g, '')
     .replace(/(?:=[\dA-F]{2}){1,120}/g, bytes => {
       try {
         return decodeURIComponent(bytes.replace(/[=]/g, '%'));
@@ -86,8 +93,6 @@ const plainCharacters = (text: string): string =>
 
 /** Leaves the words and the layout: no markup, links or invisible characters. */
 export function tidy(text: string): string {
-  const decoded = decodeEntities(
-    decodeQuotedPrintable(text.replace(/\r\n?/g, '\n')),
-  );
+  const decoded = decodeEntities(decodeQuotedPrintable(plainLineEnds(text)));
   return rewrite(plainCharacters(decoded), MARKUP).replace(/[ \t]{3,}/g, '\t');
 }

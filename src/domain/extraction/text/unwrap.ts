@@ -4,9 +4,11 @@ import {JOINING_WORDS} from '../cues/layoutCues';
 const RULE = /^[-=~#+.·•─━═\s]*$/;
 const STARTS_ITEM =
   /^(?:[-•・·] |\d\d?[.)] [A-Z]|[A-Z][^:.,\d]{1,30}:(?:\s|$))|\t/;
+// Two lines in a row such as "June 30 - plan year ends" are a list.
+const ENTRY = /^[^:;]{2,30}(?: -|:) /;
 const PROSE = /^(?:[^ \t]+ ){5}[^\t]*$/;
 const SPLIT_VALUE = new RegExp(
-  `(?:\\b${MONTH}\\.?(?: \\d\\d?(?:st|nd|rd|th)?,?)?\\n\\d|(?:^| )\\d\\d?(?:st|nd|rd|th)?\\n${MONTH}\\b|^[$€£]\\n\\d)`,
+  `(?:\\b${MONTH}\\.?(?: \\d\\d?(?:st|nd|rd|th)?,?)?\\n\\d|(?:^| )\\d\\d?(?:st|nd|rd|th)?\\n${MONTH}\\b|\\d\\n(?:day|week|month|year)s\\b|^[$€£]\\n\\d)`,
   'i',
 );
 const SEAM = 16;
@@ -16,7 +18,15 @@ function runsOn(line: string, next: string): boolean {
   if (SPLIT_VALUE.test(`${end}\n${next.slice(0, SEAM)}`)) {
     return true;
   }
-  if (/[.!?:]$/.test(end) || STARTS_ITEM.test(next)) {
+  if (end.endsWith('.')) {
+    // As in "U.S." above "dollars".
+    return /^[a-z]/.test(next);
+  }
+  if (
+    /[!?:]$/.test(end) ||
+    STARTS_ITEM.test(next) ||
+    (ENTRY.test(line) && ENTRY.test(next))
+  ) {
     return false;
   }
   const lastWord = end.slice(end.lastIndexOf(' ') + 1);

@@ -12,13 +12,41 @@ const ownKeys = async (): Promise<string[]> =>
 // AsyncStorage puts a call's keys in one SQL statement, and SQLite before Android 12 takes 999.
 const KEYS_PER_CALL = 900;
 
-export async function readAll(): Promise<StoredValues> {
-  const batches = batchesOf(await ownKeys(), KEYS_PER_CALL);
+export async function readValues(keys: string[]): Promise<StoredValues> {
+  const batches = batchesOf(keys, KEYS_PER_CALL);
   return Object.assign(
     {},
-    ...(await Promise.all(batches.map(keys => AsyncStorage.getMany(keys)))),
+    ...(await Promise.all(batches.map(batch => AsyncStorage.getMany(batch)))),
   );
 }
+
+export const readAll = async (): Promise<StoredValues> =>
+  readValues(await ownKeys());
+
+const LONGEST_IN_IOS_MANIFEST = 1024;
+
+/**
+ * iOS gives a long value a file of its own. To shorten or remove it, it deletes
+ * that file and then saves its manifest, so a failure between the two loses both.
+ */
+export const hasOwnFile = (text: string | null | undefined): boolean =>
+  (text?.length ?? 0) > LONGEST_IN_IOS_MANIFEST;
+
+/** Spaces, which JSON ignores, keep a shortened value in the file that it has. */
+const writeOver = (
+  before: StoredValues,
+  entries: [key: string, text: string][],
+): Promise<void> =>
+  AsyncStorage.setMany(
+    Object.fromEntries(
+      entries.map(([key, text]) => [
+        key,
+        hasOwnFile(before[key])
+          ? text.padEnd(LONGEST_IN_IOS_MANIFEST + 1)
+          : text,
+      ]),
+    ),
+  );
 
 export const writeValue = (key: string, value: unknown): Promise<void> =>
   AsyncStorage.setItem(key, JSON.stringify(value));
@@ -26,11 +54,13 @@ export const writeValue = (key: string, value: unknown): Promise<void> =>
 export const removeKey = (key: string): Promise<void> =>
   AsyncStorage.removeItem(key);
 
-export const writeItems = (items: readonly Item[]): Promise<void> =>
-  AsyncStorage.setMany(
-    Object.fromEntries(
-      items.map(item => [itemKey(item.id), JSON.stringify(item)]),
-    ),
+export const writeItems = (
+  items: readonly Item[],
+  before: StoredValues = {},
+): Promise<void> =>
+  writeOver(
+    before,
+    items.map(item => [itemKey(item.id), JSON.stringify(item)]),
   );
 
 export async function writeChange({put, remove}: ItemChange): Promise<void> {
@@ -39,6 +69,24 @@ export async function writeChange({put, remove}: ItemChange): Promise<void> {
   }
   for (const id of remove) {
     await removeKey(itemKey(id));
+  }
+}
+
+/** Writes only what differs, so that a write which left no trace needs no room to take back. */
+export async function restore(before: StoredValues): Promise<void> {
+  const current = await readValues(Object.keys(before));
+  const changed = Object.entries(before).filter(
+    ([key, text]) => text !== current[key],
+  );
+  const added = changed.filter(([, text]) => text === null);
+  const replaced = changed.filter(
+    (entry): entry is [string, string] => entry[1] !== null,
+  );
+  if (added.length > 0) {
+    await AsyncStorage.removeMany(added.map(([key]) => key));
+  }
+  if (replaced.length > 0) {
+    await writeOver(current, replaced);
   }
 }
 

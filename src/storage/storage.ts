@@ -1,23 +1,30 @@
 import type {Item, ItemChange} from '@domain/items/item';
 import {fail, succeed, type Result} from '@domain/result';
-import {FORMAT_VERSION, KEYS} from './keys';
-import {readSnapshot, type Singles, type Snapshot} from './snapshot';
+import {FORMAT_VERSION, itemKey, KEYS} from './keys';
+import {
+  readSnapshot,
+  type Singles,
+  type Snapshot,
+  type StoredValues,
+} from './snapshot';
 import {
   finishErasing,
   finishPending,
+  hasOwnFile,
   readAll,
-  removeKey,
+  readValues,
+  restore,
   setAside,
   writeChange,
   writeItems,
   writeValue,
 } from './steps';
 
-/** A call that resolves is there after any kill. */
+/** A call that resolves is there after any kill, and one that rejects is taken back. */
 export interface Writer {
   /** Wholly or not at all. */
   change(change: ItemChange): Promise<void>;
-  /** Each ticket is whole, but a failure may leave some written and some not. */
+  /** Each ticket is whole, but a kill may leave some written and some not. */
   putEach(items: readonly Item[]): Promise<void>;
   save<Name extends keyof Singles>(
     name: Name,
@@ -64,29 +71,56 @@ export function createStorage(): Storage {
     await step();
   }
 
-  async function leaveMarker(key: string, value: unknown): Promise<void> {
+  /** A failed write may yet have landed, and iOS keeps one in memory and saves it with the next. */
+  async function orTakeBack(before: StoredValues, step: Step): Promise<void> {
     try {
-      await writeValue(key, value);
+      await step();
     } catch (error) {
-      // iOS keeps a failed write in memory and saves it along with the next one.
-      await owe([() => removeKey(key)]);
+      owed.unshift(() => restore(before));
+      await payOwed().catch(() => {});
       throw error;
     }
   }
 
+  async function writeOrTakeBack(key: string, value: unknown): Promise<void> {
+    await orTakeBack(await readValues([key]), () => writeValue(key, value));
+  }
+
+  async function writeViaPending(change: ItemChange): Promise<void> {
+    await writeOrTakeBack(KEYS.pending, change);
+    await owe([() => finishPending(change)]);
+  }
+
+  async function writeEach(items: readonly Item[]): Promise<void> {
+    const before = await readValues(items.map(item => itemKey(item.id)));
+    await orTakeBack(before, () => writeItems(items, before));
+  }
+
+  async function writeWhole(change: ItemChange): Promise<void> {
+    const {put, remove} = change;
+    if (put.length + remove.length > 1) {
+      return writeViaPending(change);
+    }
+    if (put.length === 1) {
+      return writeEach(put);
+    }
+    const before = await readValues(remove.map(itemKey));
+    // A full disk lets a file be deleted, but not put back.
+    return Object.values(before).some(hasOwnFile)
+      ? writeViaPending(change)
+      : orTakeBack(before, () => writeChange(change));
+  }
+
   const writer: Writer = {
-    change: change =>
-      write(async () => {
-        if (change.put.length + change.remove.length === 1) {
-          return writeChange(change);
-        }
-        await leaveMarker(KEYS.pending, change);
-        return owe([() => finishPending(change)]);
-      }),
-    putEach: items => write(() => writeItems(items)),
-    save: (name, value) => write(() => writeValue(KEYS[name], value)),
+    change: change => write(() => writeWhole(change)),
+    putEach: items => write(() => writeEach(items)),
+    // Reminder records and rates are in use whether or not they could be saved.
+    save: (name, value) =>
+      write(() =>
+        (name === 'settings' ? writeOrTakeBack : writeValue)(KEYS[name], value),
+      ),
     async erase() {
-      await leaveMarker(KEYS.erasing, true);
+      await writeOrTakeBack(KEYS.erasing, true);
       owed = [];
       hasFormat = false;
       timesErased += 1;

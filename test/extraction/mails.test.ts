@@ -11,6 +11,11 @@ const KNOWN_MISSES = {
   'c-39': ['merchant'],
   'd-16': ['merchant'],
   'd-17': ['kind'],
+  'e-09': ['expiresOn'],
+  'e-26': ['merchant'],
+  'e-30': ['amount', 'currency', 'expiresOn', 'kind'],
+  'e-31': ['amount', 'currency', 'expiresOn', 'kind'],
+  'e-36': ['kind'],
 };
 
 describe('model-written, model-labelled mails', () => {

@@ -13,6 +13,7 @@ import {
 } from '../cues/deadlineCues';
 import type {Mention} from '../find/mention';
 import {firstClause, lastClause} from '../text/clauses';
+import {sumWhere} from './ranking';
 
 export interface Sense {
   weight: number;
@@ -93,14 +94,17 @@ export function senseOf(mention: Mention<unknown>, kind: Kind): Sense {
     isTravelBy: action?.role === 'travel',
     weight:
       weightOf(action) +
-      (subject?.weight ??
-        (POINTS_TO_HOLDING.occurIn(lead + after)
-          ? WEIGHTS.pointsToHolding
-          : 0)) +
+      weightOf(subject) +
       fitToKind(mention, kind, action?.role, subject?.role) +
-      (isDuty ? WEIGHTS.duty : 0) +
-      (ISSUER_ACTS.occurIn(lastClause(before)) ? WEIGHTS.issuerActs : 0) +
-      (SUPERSEDED.occurIn(before) ? WEIGHTS.superseded : 0) +
-      (REVISED.occurIn(before) ? WEIGHTS.revised : 0),
+      sumWhere([
+        [
+          !subject && POINTS_TO_HOLDING.occurIn(lead + after),
+          WEIGHTS.pointsToHolding,
+        ],
+        [isDuty, WEIGHTS.duty],
+        [REVISED.occurIn(before), WEIGHTS.revised],
+        [ISSUER_ACTS.occurIn(lastClause(before)), WEIGHTS.issuerActs],
+        [SUPERSEDED.occurIn(before), WEIGHTS.superseded],
+      ]),
   };
 }

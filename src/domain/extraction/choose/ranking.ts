@@ -19,6 +19,9 @@ export const weightOfPlace = ({isAdvert, message}: Passage): number =>
 export const isInFooter = (passage: Passage, main?: Passage): boolean =>
   passage.message === main?.message && passage.section > main.section;
 
+export const sumWhere = (rules: [applies: boolean, weight: number][]): number =>
+  rules.reduce((sum, [applies, weight]) => (applies ? sum + weight : sum), 0);
+
 export const reweigh = <Each extends {weight: number}>(
   all: Each[],
   change: (each: Each) => number,

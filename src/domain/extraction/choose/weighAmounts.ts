@@ -9,10 +9,17 @@ import {
   type AmountRole,
 } from '../cues/amountCues';
 import {weightOf, type Cue} from '../cues/cueTable';
+import {NEVER_ENDS} from '../cues/deadlineCues';
 import {excerptOf, type Mention} from '../find/mention';
 import {firstClause, lastClause} from '../text/clauses';
-import type {Passage} from '../text/passages';
-import {isInFooter, reweigh, weightOfPlace, type Weighed} from './ranking';
+import {favourOldestPlanYear} from './planYears';
+import {
+  isInFooter,
+  reweigh,
+  sumWhere,
+  weightOfPlace,
+  type Weighed,
+} from './ranking';
 
 export interface WeighedAmount extends Weighed<Money> {
   /** What the words before it and after it say that it is. */
@@ -25,10 +32,10 @@ const WEIGHTS = {
   bothSides: 1,
   tabulated: 1,
   namesHolding: 0.5,
+  neverEnds: -1.5,
   whole: -4,
   subtracted: -6,
   earlier: -9,
-  laterPlanYear: -7,
   footer: -2.5,
 };
 
@@ -40,17 +47,6 @@ const APPOSITION =
   /^(?:[,)]| \([^)]*\))(?: which)?(?= (?:is|are|was|were|has|will|now|kept|held|\w+ed) )/i;
 const BRACKETED = /\((?![^()]*refundable)[^()]*\)/gi;
 const PART_OF = /^ (?:out )?of (?:your|the|an?)? ?(?:original )?$/i;
-
-const PLAN_YEAR =
-  /(?<![\d,] |\/)\b(20\d\d) (?:\w+ ){0,3}(?:balance|fsa|plan|account|funds|money)/i;
-
-const YEAR_HEADING = /^[a-z :]{0,30}(20\d\d)[a-z ]{0,30}$/i;
-
-const planYearOf = ({text, paragraph: [heading = '']}: Passage): number =>
-  Number(
-    (PLAN_YEAR.exec(text.slice(0, 300)) ?? YEAR_HEADING.exec(heading))?.[1] ??
-      0,
-  );
 
 function cuesAround(
   {passage, end, after}: Mention<Money>,
@@ -86,23 +82,24 @@ function weigh(mention: Mention<Money>, kind: Kind): WeighedAmount {
     /^ to $/i.test(words) && CHANGED_TO.occurIn(lead) ? WEIGHTS.changedTo : 0,
   );
   const against = Math.min(label, 0) + Math.min(weightOf(after), 0);
+  const adjustments = sumWhere([
+    [before?.role === 'given' && weightOf(after) > 0, WEIGHTS.bothSides],
+    [inFavour > 0 && end === passage.text.length, WEIGHTS.tabulated],
+    [NAMES_HOLDING.occurIn(lead + mention.after), WEIGHTS.namesHolding],
+    [
+      inFavour > WEIGHTS.plainLabel && NEVER_ENDS.occurIn(mention.after),
+      WEIGHTS.neverEnds,
+    ],
+    [PART_OF.test(words), WEIGHTS.whole],
+    [!before && words.endsWith(' -'), WEIGHTS.subtracted],
+    [EARLIER_AMOUNT.occurIn(words), WEIGHTS.earlier],
+  ]);
   return {
     value,
     passage,
     roles: [before?.role, after?.role],
     excerpt: () => excerptOf(passage.text, mention, lead),
-    weight:
-      inFavour +
-      against +
-      weightOfPlace(passage) +
-      (before?.role === 'given' && weightOf(after) > 0
-        ? WEIGHTS.bothSides
-        : 0) +
-      (inFavour > 0 && end === passage.text.length ? WEIGHTS.tabulated : 0) +
-      (NAMES_HOLDING.occurIn(lead + mention.after) ? WEIGHTS.namesHolding : 0) +
-      (PART_OF.test(words) ? WEIGHTS.whole : 0) +
-      (!before && words.endsWith(' -') ? WEIGHTS.subtracted : 0) +
-      (EARLIER_AMOUNT.occurIn(words) ? WEIGHTS.earlier : 0),
+    weight: inFavour + against + adjustments + weightOfPlace(passage),
   };
 }
 
@@ -114,20 +111,8 @@ export function weighAmounts(
   const firstSure = weighed.find(
     ({weight}) => weight >= WEIGHTS.plainLabel,
   )?.passage;
-  // Of two plan years' money, the older runs out first.
-  const firstYear = weighed.reduce(
-    (year, {passage, value}) =>
-      value.amountMinor > 0
-        ? Math.min(year, planYearOf(passage) || year)
-        : year,
-    Infinity,
-  );
   return reweigh(
-    weighed,
-    ({passage}) =>
-      (isInFooter(passage, firstSure) ? WEIGHTS.footer : 0) +
-      (kind === 'fsa' && planYearOf(passage) > firstYear
-        ? WEIGHTS.laterPlanYear
-        : 0),
+    kind === 'fsa' ? favourOldestPlanYear(weighed) : weighed,
+    ({passage}) => (isInFooter(passage, firstSure) ? WEIGHTS.footer : 0),
   );
 }

@@ -24,7 +24,7 @@ const BOUND_BEFORE: AmountCue = {
   reach: 0,
   words: `over, above, under, below, up to, from, at least, (?:more|less) than,
     exceed\\w*, as much as, (?<!to )spend, save, every, not, instead of,
-    rather than, in place of, less, minus, about, around, out of, orders of,
+    rather than, in place of, less, minus, about, around, out of, orders of, [2-9] ?[x×],
     ^\\W*(?:which )?includ\\w+(?: an?)?`,
 };
 
@@ -34,9 +34,11 @@ const FEE_BEFORE: AmountCue = {
   reach: 3,
   words: `(?:balance|amount|total|payment) (?:due|owed|owing|payable|to pay),
     (?:outstanding|statement) balance, (?:left|remaining) to pay, fees?,
-    (?:sur)?charges?, penalty, deduction, deducting, shipping, delivery, postage, label, tax(?:es)?,
-    vat, [ghp]st, tip, discount, you saved, savings, fines?, copay, deductible, premium, change, owe(?! you), min(?:imum)?,
-    max(?:imum)?, limit, cap(?:ped)?, carry ?over, roll ?over, (?:non-?|not )refundable`,
+    (?:sur)?charges?, penalty, deduction, deducting, shipping, delivery,
+    postage, label, tax(?:es)?, vat, [ghp]st, tip, discount, you saved, savings,
+    fines?, copay, deductible, premium, change, owe(?! you), min(?:imum)?,
+    max(?:imum)?, limit, cap(?:ped)?, carry ?over, roll ?over,
+    (?:non-?|not )refundable`,
 };
 
 const COST_AFTER: AmountCue = {
@@ -51,7 +53,8 @@ const BOUND_AFTER: AmountCue = {
   role: 'bound',
   weight: -6,
   reach: 0,
-  words: `off, away, short, bonus(?! ${HELD}| card), or (?:more|less|over|above), and (?:up|over|above), one[ -]way,
+  words: `off, away, short, until your next, bonus(?! ${HELD}| card),
+    or (?:more|less|over|above), and (?:up|over|above), one[ -]way,
     round[ -]trip, an? (?:month|year|night), shipping, delivery, postage`,
 };
 
@@ -70,40 +73,48 @@ const HELD_CUES = {
       role: 'remaining',
       weight: 12,
       reach: 6,
-      words: `(?:new|current|closing|ending|updated|available|remaining|total|unused|correct) (?:\\w+ ){0,2}bal(?:ance)?,
-        balance (?:is now|now|remaining|left|available|after \\w+ \\w+), available (?:now|to \\w+),
+      words: `
+        (?:new|current|closing|ending|updated|available|remaining|total|unused|correct) (?:\\w+ ){0,2}bal(?:ance)?,
+        balance (?:is now|now|remaining|left|available|after \\w+ \\w+),
+        available (?:now|to \\w+),
         (?:brings?|bringing|takes?|taking) (?:\\S+ ){1,5}(?:up |down )?to`,
     },
     {
       role: 'remaining',
       weight: 10,
       reach: 6,
-      words: `bal(?:ance)?, remain\\w*, left(?: over)?, leftover, unspent, residual,
-        unused(?! ticket), avail(?:able)?, unutili[sz]ed, unredeemed,
-        (?:yet to|still|can still) (?:use|spend), (?:not|\\w+n't) (?:yet )?(?:used|spent|claimed), unclaimed`,
+      words: `bal(?:ance)?, remain\\w*, left(?: over)?, leftover, unspent,
+        residual, unused(?! ticket), avail(?:able)?, unutili[sz]ed, unredeemed,
+        (?:yet to|still|can still) (?:use|spend),
+        (?:not|\\w+n't) (?:yet )?(?:used|spent|claimed), unclaimed`,
     },
     {
       role: 'remaining',
       weight: 10,
       reach: 2,
-      words: `(?:still|now|only) (?:have|has|got|holds?|worth|shows?|stands at),
-        there(?:'s| is) still, leav(?:es|ing), the (?:rest|other), down to, carried forward`,
+      words: `
+        (?:still|now|only) (?:have|has|got|holds?|worth|shows?|stands at),
+        there(?:'s| is) still, leav(?:es|ing), the (?:rest|other), down to,
+        carried forward`,
     },
     {
       role: 'held',
       weight: 7,
       reach: 4,
-      words: `(?:total|sum|combined|net|new|corrected|revised|final) (?:\\w+ )?(?:${HELD}|credited|value|figure),
+      words: `
+        (?:total|sum|combined|net|new|corrected|revised|final) (?:\\w+ )?(?:${HELD}|credited|value|figure),
         (?:correct|corrected|right|final|approved) amount, ${HELD} total,
-        (?<!(?:transaction|purchase|claim|order|payment|fee)s )totall?ing, for a total,
+        (?<!(?:transaction|purchase|claim|order|payment|fee)s )totall?ing,
+        for a total,
         (?:${HELD}|amount|value|it) should (?:be|have (?:been|said|read))`,
     },
     {
       role: 'spent',
       weight: -6,
       reach: 3,
-      words: `used, spent, redeemed, appl(?:ied|ying), consumed, reimburse(?:d|ments), claimed,
-        claims?(?! your), deducted, debited, total spend, txn, transactions?, pending,
+      words: `used, spent, redeemed, appl(?:ied|ying), consumed,
+        reimburse(?:d|ments), claimed, claims?(?! your), deducted, debited,
+        total spend, txn, transactions?, pending,
         paid (?:with|by|from)(?: \\w+){0,3}, took, covered`,
     },
     {
@@ -123,20 +134,24 @@ const HELD_CUES = {
       role: 'cost',
       weight: -5,
       reach: 3,
-      words: `paid, pay, payment, prices?, priced, costs?, fares?, charged, billed, declined,
-        bill, invoice, rate, subtotal, orders?, purchases?, purchas(?:ed|ing), bought(?! you), buy(?:ing)?, basket, elect\\w+, contribut\\w+, deposits, estimate\\w*, quoted?,
-        refunded, repaid, transfer, cash refund, ${PAYMENT_METHOD}`,
+      words: `paid, pay, payment, prices?, priced, costs?, fares?, charged,
+        billed, declined, bill, invoice, rate, subtotal, orders?, purchases?,
+        purchas(?:ed|ing), bought(?! you), buy(?:ing)?, basket, elect\\w+,
+        contribut\\w+, deposits, estimate\\w*, quoted?, refunded, repaid,
+        transfer, cash refund, ${PAYMENT_METHOD}`,
     },
     BOUND_BEFORE,
     {
       role: 'given',
       weight: 3,
       reach: 2,
-      words: `added, issued, earn(?:ed|s), awarded, granted, approved, received, won, put,
-        placed, deposited, hold(?:ing)?, moved, converted, owe you, difference,
-        (?:we|i)(?:'ve| have), (?:sent|given|gave|giving|gifted) you, you have,
-        you've got, here(?:'s| is)(?! wh| how), there(?:'s| is), your share, entitled to,
-        set aside(?= \\W*$), arranged, you get, card has, accept, enjoy, (?:use|spend|redeem|claim) your`,
+      words: `added, issued, earn(?:ed|s), awarded, granted, approved,
+        received, won, put, placed, deposited, hold(?:ing)?, moved, converted,
+        owe you, difference, (?:we|i)(?:'ve| have),
+        (?:sent|given|gave|giving|gifted) you, you have, you've got,
+        here(?:'s| is)(?! wh| how), there(?:'s| is), your share, entitled to,
+        set aside(?= \\W*$), arranged, you get, card has, accept, enjoy,
+        (?:use|spend|redeem|claim) your`,
     },
   ]),
   after: cueTable<AmountRole>([
@@ -144,8 +159,9 @@ const HELD_CUES = {
       role: 'remaining',
       weight: 10,
       reach: 3,
-      words: `left, remain(?:s|ing)?, unused, unspent, unclaimed, available, still, untouched, to go, to spare, at risk, on (?:it|the card), to your name,
-        (?:not|\\w+n't) (?:yet )?(?:been )?(?:used|spent|claimed)`,
+      words: `left, remain(?:s|ing)?, unused, unspent, unclaimed, available,
+        still, untouched, to go, to spare, at risk, on (?:it|the card),
+        to your name, (?:not|\\w+n't) (?:yet )?(?:been )?(?:used|spent|claimed)`,
     },
     {
       role: 'cost',
@@ -157,14 +173,17 @@ const HELD_CUES = {
       role: 'spent',
       weight: -6,
       reach: 2,
-      words: `(?<!be )(?:used|spent|redeemed), (?:was|were) refunded(?! as| to your (?:gift|wallet|account)), reimbursed, in claims, claim,
+      words: `(?<!be )(?:used|spent|redeemed),
+        (?:was|were) refunded(?! as| to your (?:gift|wallet|account)),
+        reimbursed, in claims, claim,
         applied(?! to your account| automatically| as)`,
     },
     {
       role: 'held',
       weight: 5,
       reach: 6,
-      words: `${HELD}, balance, credited, on account, your (?:\\w+ ){0,3}(?<!bank |checking )account`,
+      words: `${HELD}, balance, credited, on account,
+        your (?:\\w+ ){0,3}(?<!bank |checking )account`,
     },
     {
       role: 'held',
@@ -179,13 +198,15 @@ const HELD_CUES = {
       role: 'held',
       weight: 4,
       reach: 1,
-      words: `${PRICE} (?:\\w+ ){0,4}(?:into|as|now|to an?) (?:\\w+ ){0,3}${HELD}(?! of| worth| for)`,
+      words: `
+        ${PRICE} (?:\\w+ ){0,4}(?:into|as|now|to an?) (?:\\w+ ){0,3}${HELD}(?! of| worth| for)`,
     },
     {
       role: 'cost',
       weight: -6,
       reach: 1,
-      words: `${PRICE}, bill, election, you (?:spent|elected|set aside|put in|contributed), cash refund, in cash`,
+      words: `${PRICE}, bill, election,
+        you (?:spent|elected|set aside|put in|contributed), cash refund, in cash`,
     },
     BOUND_AFTER,
     SHARE_AFTER,
@@ -199,15 +220,18 @@ const RETURN_CUES = {
       role: 'total',
       weight: 7,
       reach: 4,
-      words: `(?:order|grand) total(?: \\(?inc\\w*\\.? \\w+)?, (?:total|amount) (?:paid|charged),
-        total \\(?(?:inc\\w*\\.?|with) \\w+, paid in total`,
+      words: `(?:order|grand) total(?: \\(?inc\\w*\\.? \\w+)?,
+        (?:total|amount) (?:paid|charged), total \\(?(?:inc\\w*\\.?|with) \\w+,
+        paid in total`,
     },
     FEE_BEFORE,
     {
       role: 'refund',
       weight: 9,
       reach: 4,
-      words: `refund\\w*, repay, reimburse, (?:get|receive|due|coming|money) back, back to you, you(?:'ll| will) (?:get|receive), return (?:value|total)`,
+      words: `refund\\w*, repay, reimburse,
+        (?:get|receive|due|coming|money) back, back to you,
+        you(?:'ll| will) (?:get|receive), return (?:value|total)`,
     },
     {
       role: 'cost',
@@ -215,7 +239,12 @@ const RETURN_CUES = {
       reach: 2,
       words: 'sub-? ?total, items? total, price, cost, worth',
     },
-    {role: 'total', weight: 6, reach: 3, words: 'total\\w*, (?:came|comes) to'},
+    {
+      role: 'total',
+      weight: 6,
+      reach: 3,
+      words: 'total\\w*, (?:came|comes) to, =',
+    },
     {
       role: 'total',
       weight: 4,
@@ -261,11 +290,13 @@ export const PLAIN_LABEL = phrases('amount, amt, value, sum');
 export const EARLIER_AMOUNT = phrases(`
   (?:original(?:ly)?|previous(?:ly)?|prior|opening|starting|started|beginning|initial(?:ly)?|old|earlier)(?:\\W+\\w+){0,3}\\W*$,
   (?:maximum|minimum|typical|average)(?:\\W+\\w+){0,7}\\W*$,
-  balance (?:was|before|brought)[\\w ]{0,20}\\W*$, (?:mistakenly|incorrectly|wrongly|thought|said|showed|listed|told you)(?:\\W+\\w+){0,5}\\W*$`);
+  balance (?:was|before|brought)[\\w ]{0,20}\\W*$,
+  (?:mistakenly|incorrectly|wrongly|thought|said|showed|listed|told you)(?:\\W+\\w+){0,5}\\W*$`);
 
 export const NAMES_HOLDING = phrases(HELD);
 
 /** "Raised from $75 to $125" */
 export const CHANGED_TO = phrases(
-  `raised, increased, bumped, topped, corrected, changed, updated, revised, adjusted, reduced, balance`,
+  `raised, increased, bumped, topped, corrected, changed, updated, revised,
+    adjusted, reduced, balance`,
 );

@@ -1,6 +1,6 @@
 import type {Kind} from '../../items/item';
 import {cueTable} from './cueTable';
-import {GIVING_BACK, HELD, PAYMENT_METHOD} from './moneyWords';
+import {GIVING_BACK, HELD, PAYMENT_METHOD, REVERTS} from './moneyWords';
 
 /**
  * `unnamed` is money of a kind that only the trade tells. `none` is a bill or a
@@ -13,64 +13,83 @@ export const TOPICS = cueTable<Topic>([
   {
     role: 'unnamed',
     weight: 1,
-    words: `(?<!not |n't |yet )(?:got|received|processed) your return, return (?:is|was|has been) (?:complete|received|processed),
-      return (?:window|period) (?:has |had )?(?:closed|passed|ended), (?:outside|past|after) (?:\\S+ ){1,2}return,
+    words: `(?<!not |n't |yet )(?:got|received|processed) your return,
+      return (?:is|was|has been) (?:complete|received|processed),
+      return (?:window|period) (?:has |had )?(?:closed|passed|ended),
+      (?:outside|past|after) (?:\\S+ ){1,2}return,
       (?:you|for) (?:sent|brought|sending|bringing)`,
   },
   {
     role: 'none',
     weight: 6,
-    words: `(?:refunded|(?:been|was|we've|we have|we) (?:issued|sent|processed|credited|returned|paid)|on its way)(?: \\S+){0,7} to (?:your|the) ${PAYMENT_METHOD},
-      (?:payment|amount|balance) (?:is )?(?:due|owed), minimum payment, past due, overdue, net pay, pay ?(?:slip|stub),
-      (?:statement|outstanding) balance, auto-?pay, will (?:auto\\w*[ -])?renew, renews, renew (?:now|today|by|before), trial (?:ends|is ending), we(?:'ll| will) charge,
-      your (?:\\w+ )?(?:bill|invoice) is,
-      fully (?:used|redeemed|spent), used (?:up|in full), no (?:remaining )?balance`,
+    words: `
+      (?:refunded|(?:been|was|we've|we have|we) (?:issued|sent|processed|credited|returned|paid)|on its way)(?: \\S+){0,7} to (?:your|the) ${PAYMENT_METHOD},
+      (?:payment|amount|balance) (?:is )?(?:due|owed), minimum payment,
+      past due, overdue, remit, please pay, net pay, pay ?(?:slip|stub),
+      (?:statement|outstanding) balance, auto-?pay, will (?:auto\\w*[ -])?renew,
+      renews, renew (?:now|today|by|before), trial (?:ends|is ending),
+      we(?:'ll| will) charge, your (?:\\w+ )?(?:bill|invoice) is,
+      fully (?:used|redeemed|spent), used (?:up|in full),
+      no (?:remaining )?balance`,
   },
   {
     role: 'none',
     weight: 2,
-    words: `(?:checking|savings|current) account, (?:points|miles) (?:\\w+ ){0,3}expir\\w+, (?<!be |are |is )refunded,
+    words: `(?:checking|savings|current) account,
+      (?:points|miles) (?:\\w+ ){0,3}expir\\w+, (?<!be |are |is )refunded,
       refund (?:is |has been |was )?(?:on (?:its|the) way|processed|complete|issued|sent)`,
   },
   {
     role: 'fsa',
     weight: 6,
-    words: `(?:dc|lp|hc)?fsa, hsa, hra, flex(?:ible)? (?:spending|account|benefits?), dependent care,
+    words: `(?:dc|lp|hc)?fsa(?! card), hsa(?! card), hra,
+      flex(?:ible)? (?:spending|account|benefits?), dependent care,
       (?:health|care|medical) (?:spending|savings|reimbursement), plan year`,
   },
   {
     role: 'fsa',
     weight: 2,
-    words: 'dates? of service, (?:eligible|incur) expenses, run-?out',
+    words:
+      '[fh]sa cards?, dates? of service, (?:eligible|incur) expenses, run-?out',
   },
   {
     role: 'flight_credit',
     weight: 4,
-    words: `(?:flight|airline|air) (?:e-?)?(?:credits?|vouchers?|funds?), ecredits?, emd, travel (?:bank|funds?), (?:unused|open) ticket`,
+    words: `(?:flight|airline|air) (?:e-?)?(?:credits?|vouchers?|funds?),
+      ecredits?, emd, travel (?:bank|funds?), (?:unused|open) ticket`,
   },
   {
     role: 'gift_card',
     weight: 4,
-    words: `(?:e-?)?gift ?(?:cards?|vouchers?|certificates?|codes?|balance|tokens?), e-?gift`,
+    words: `
+      (?:e-?)?gift ?(?:cards?|vouchers?|certificates?|codes?|balance|tokens?),
+      e-?gift`,
   },
   {
     role: 'store_credit',
     weight: 4,
-    words: `(?:store|shop|shopping|merchandise|merch|trade|trade-in|return|exchange) (?:credits?|voucher|card), credit (?:note|memo|slip)`,
+    words: `
+      (?:store|shop|shopping|merchandise|merch|trade|trade-in|return|exchange) (?:credits?|voucher|card),
+      credit (?:note|memo|slip)`,
   },
   {
     role: 'return_window',
     weight: 6,
-    words: `returns? (?:window|period|deadline|by|within|until|through|before|started|request\\w*|authori\\w+|label|code),
-      returns? (?:\\w+ ){0,3}(?:accepted|close|open), (?:day|date|chance) to return, right of return, rma,
-      drop(?:ped)?[ -](?:\\w+ ){0,2}off (?:by|before), (?:estimated|expected) refund, to be refunded`,
+    words: `
+      returns? (?:window|period|deadline|by|within|until|through|before|started|request\\w*|authori\\w+|label|code),
+      returns? (?:\\w+ ){0,3}(?:accepted|close|open),
+      (?:day|date|chance) to return, right of return, rma,
+      drop(?:ped)?[ -](?:\\w+ ){0,2}off (?:by|before),
+      (?:estimated|expected) refund, to be refunded`,
   },
   {
     role: 'return_window',
     weight: 4,
-    words: `${GIVING_BACK}, (?:to|can|may) (?:still )?(?:return|exchange), be returned, returnable,
-      return (?:it|them|any\\w*|the|your), (?:is|are|stays|remains) refundable, (?:full|for a) refund,
-      we(?:'ll| will) (?:refund|repay|reimburse), eligible for (?:a )?(?:return|refund),
+    words: `${GIVING_BACK}, (?:to|can|may) (?:still )?(?:return|exchange),
+      be (?!${REVERTS})returned, returnable,
+      return (?:it|them|any\\w*|the|your), (?:is|are|stays|remains) refundable,
+      (?:full|for a) refund, we(?:'ll| will) (?:refund|repay|reimburse),
+      eligible for (?:a )?(?:return|refund),
       (?:day|free|accepts?|start a|make a) returns?`,
   },
   {role: 'return_window', weight: 1, words: 'returns?'},
@@ -79,12 +98,13 @@ export const TOPICS = cueTable<Topic>([
   {
     role: 'unnamed',
     weight: 2,
-    words: `${HELD}, credited, on (?:your )?account, towards? (?:an?|any|your) (?:future|next|new|later)`,
+    words: `${HELD}, credited, on (?:your )?account,
+      towards? (?:an?|any|your) (?:future|next|new|later)`,
   },
   {
     role: 'unnamed',
     weight: 1,
-    words: `balance, refund, value, you(?:'ve| have)? earned, to spend,
+    words: `balance, refund, card value, you(?:'ve| have)? earned, to spend,
       (?:spend|use|redeem) (?:it|them), be (?:used|spent|redeemed)`,
   },
 ]);
@@ -100,10 +120,12 @@ export const TRADES = cueTable<Kind>([
   {
     role: 'other',
     weight: 3,
-    words: `rail\\w*, trains?, bus, coach(?:es)?, ferry, ferries, cruises?, sailing, rides?, driver, hotels?,
-      resorts?, stay, rental, hosting, cloud, api, ads?, advertising, energy, utility, broadband, mobile,
-      class(?:es)?, course, gym, concert, event, theat(?:re|er), cinema, festival, performance, meals?, dining, delivery(?= credit),
-      parking, toll, transit, tours?, outage, subscription`,
+    words: `rail\\w*, trains?, bus, coach(?:es)?, ferry, ferries, cruises?,
+      sailing, rides?, driver, hotels?, resorts?, stay, rental, hosting, cloud,
+      api, ads?, advertising, energy, utility, broadband, mobile, class(?:es)?,
+      course, gym, concert, event, theat(?:re|er), cinema, festival,
+      performance, meals?, dining, delivery(?= credit), parking, toll, transit,
+      tours?, outage, subscription`,
   },
   {
     role: 'store_credit',

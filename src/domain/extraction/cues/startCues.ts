@@ -21,7 +21,10 @@ export const START_EVENTS = cueTable<StartEvent>([
   {
     role: 'delivery',
     weight: 0,
-    words: `deliver\\w*, arriv\\w+, receiv\\w+, reception, (?<=of |after |from )receipt, pick(?:ed)?[ -]?up, collect\\w+, signed for, landed, handed, reached you, dropped off, left (?:at|on|in|with|by), got (?:it|to you)`,
+    words: `deliver\\w*, arriv\\w+, receiv\\w+, reception,
+      (?<=of |after |from )receipt, pick(?:ed)?[ -]?up, collect\\w+, signed for,
+      landed, handed, reached you, dropped off, left (?:at|on|in|with|by),
+      got (?:it|to you)`,
   },
   {role: 'shipping', weight: 0, words: 'ship\\w*, d[ie]spatch\\w*'},
   {
@@ -55,8 +58,9 @@ export const NOT_YET = phrases(
 );
 
 export const DELIVERED =
-  phrases(`(?<!be |is |it's |once |when )delivered, arrived, picked up, picking up, collected,
-  (?:is|it's|are) here, (?:was|carrier|driver|courier) left, dropped off, landed, handed, signed for`);
+  phrases(`(?<!be |is |it's |once |when )delivered, arrived, picked up,
+    picking up, collected, (?:is|it's|are) here,
+    (?:was|carrier|driver|courier) left, dropped off, landed, handed, signed for`);
 
 export const PAST_TENSE = phrases(`
   (?<!be |are |is )(?:expired|lapsed|ended|closed|ran out|issued|purchased|bought|ordered|placed|delivered|added|activated)(?: on)?\\W*$`);

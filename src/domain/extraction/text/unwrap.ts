@@ -13,14 +13,15 @@ const SPLIT_VALUE = new RegExp(
 );
 const SEAM = 16;
 
-function runsOn(line: string, next: string): boolean {
+function runsOn(line: string, next: string, hasCapitals: boolean): boolean {
+  const startsSmall = hasCapitals && /^[a-z]/.test(next);
   const end = line.slice(-SEAM);
   if (SPLIT_VALUE.test(`${end}\n${next.slice(0, SEAM)}`)) {
     return true;
   }
   if (end.endsWith('.')) {
     // As in "U.S." above "dollars".
-    return /^[a-z]/.test(next);
+    return startsSmall;
   }
   if (
     /[!?:]$/.test(end) ||
@@ -34,7 +35,7 @@ function runsOn(line: string, next: string): boolean {
   return (
     PROSE.test(line) ||
     (line.includes(' ') &&
-      (/^[a-z]/.test(next) ||
+      (startsSmall ||
         JOINING_WORDS.has(lastWord.toUpperCase()) ||
         JOINING_WORDS.has(firstWord)))
   );
@@ -42,6 +43,7 @@ function runsOn(line: string, next: string): boolean {
 
 /** Groups lines into paragraphs, and joins those that a mail program wrapped. */
 export function unwrap(lines: string[]): string[][] {
+  const hasCapitals = lines.some(line => /[A-Z]/.test(line));
   const paragraphs: string[][] = [];
   let paragraph: string[] = [];
   lines.forEach((line, at) => {
@@ -52,7 +54,9 @@ export function unwrap(lines: string[]): string[][] {
       paragraphs.push(paragraph);
     } else {
       paragraph.push(
-        runsOn(lines[at - 1] ?? '', line) ? `${paragraph.pop()} ${line}` : line,
+        runsOn(lines[at - 1] ?? '', line, hasCapitals)
+          ? `${paragraph.pop()} ${line}`
+          : line,
       );
     }
   });

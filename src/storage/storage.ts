@@ -41,17 +41,26 @@ export interface Storage {
 
 type Step = () => Promise<void>;
 
+const writeFormat: Step = () => writeValue(KEYS.format, FORMAT_VERSION);
+
 export function createStorage(): Storage {
   let isLoaded = false;
   let hasFormat = false;
+  let hasFailed = false;
   let timesErased = 0;
   let lastTask: Promise<unknown> = Promise.resolve();
   // Unfinished work. Nothing new is written over it, or finishing it would undo the new.
   let owed: Step[] = [];
 
+  const attempt = (step: Step): Promise<void> =>
+    step().catch(error => {
+      hasFailed = true;
+      throw error;
+    });
+
   async function payOwed(): Promise<void> {
     for (const step of [...owed]) {
-      await step();
+      await attempt(step);
       owed.shift();
     }
   }
@@ -63,12 +72,17 @@ export function createStorage(): Storage {
   }
 
   async function write(step: Step): Promise<void> {
+    if (hasFailed) {
+      // iOS's manifest may be unsaved, and only writing a short value makes it try again.
+      await writeFormat();
+      hasFailed = false;
+    }
     await payOwed();
     if (!hasFormat) {
-      await writeValue(KEYS.format, FORMAT_VERSION);
+      await writeFormat();
       hasFormat = true;
     }
-    await step();
+    await attempt(step);
   }
 
   /** A failed write may yet have landed, and iOS keeps one in memory and saves it with the next. */

@@ -76,6 +76,17 @@ describe('a ticket long enough for a file of its own on iOS', () => {
     expect(await storedTickets(device)).toMatchObject([{note: 'Short'}]);
   });
 
+  test('is there once a second try at saving it is confirmed', async () => {
+    const device = await deviceWith('ios', ticket());
+    const short = ticket({note: 'Short'});
+    const lengthen = save({...short, note: LONG_NOTE});
+    await device.app.run(save(short));
+    strike(device, 'fails', 1);
+    expect(await device.app.run(lengthen)).toEqual(NOT_SAVED);
+    expect(await device.app.run(lengthen)).toMatchObject({ok: true});
+    expect((await device.stored()).tickets[short.id].note).toBe(LONG_NOTE);
+  });
+
   test('survives a delete that a full disk refuses', async () => {
     const long = ticket({note: LONG_NOTE});
     const device = await deviceWith('ios', long);

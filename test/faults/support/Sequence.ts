@@ -100,6 +100,10 @@ export class Sequence {
     if (deed.name === 'delete' || deed.name === 'deleteAll') {
       this.lastDeleted = answer?.value;
     }
+    if (said === 'notSaved' && this.luck.chance(0.5)) {
+      flash.isFull = false;
+      await this.perform(deed);
+    }
   }
 
   private async repeatImport(deed: Deed) {

@@ -9,7 +9,7 @@ import {
   type Wallet,
 } from './spec';
 import type {Tally} from './tally';
-import {HOUR} from './time';
+import {dayOf, HOUR, MINUTE} from './time';
 
 interface Debt {
   reminder: Reminder;
@@ -42,7 +42,7 @@ export class Debts {
   }
 
   /** For a ticket closed or moved, or a reminder switched off. */
-  forgiveUnwanted() {
+  private forgiveUnwanted() {
     this.open.forEach(({reminder}, key) => {
       if (!isWanted(reminder, this.wallet)) {
         this.open.delete(key);
@@ -65,15 +65,17 @@ export class Debts {
 
   appRan() {
     const {phone, wallet} = this;
+    // Setting an alarm again takes a minute.
+    const soonestDay = dayOf(phone.wall + MINUTE);
     this.forgiveUnwanted();
     this.open.forEach((debt, key) => {
       const {reminder} = debt;
-      if (wallOf(reminder, wallet) > phone.wall) {
+      if (wallOf(reminder, wallet) > phone.wallReached) {
         // A later reminder time or a flight west has put it ahead again.
         this.open.delete(key);
       } else if (debt.strandedAt) {
         this.checkRevived(debt);
-      } else if (wallet.tickets.get(reminder.ticketId).lastDay < phone.today) {
+      } else if (wallet.tickets.get(reminder.ticketId).lastDay < soonestDay) {
         this.lose(reminder, 'the ticket expired while it was on its way');
       }
     });

@@ -53,7 +53,7 @@ export class Oracle {
     if (phone.isAllowed) {
       // No clock on Earth is more than two dates ahead of another.
       const latestFiredDay = phone.today + 2;
-      this.promised = remindersAfter(phone.wall, wallet).filter(
+      this.promised = remindersAfter(phone.wallReached, wallet).filter(
         each => each.day > latestFiredDay || !this.fired.has(keyOf(each)),
       );
       this.leftOut = checkPending(

@@ -1,5 +1,5 @@
 import type {Random} from './random';
-import {dayOf, HOUR, wallAt} from './time';
+import {dayOf, HOUR, wallAt, wallReachedAt} from './time';
 
 /** What iOS does with a trigger that its clock jumps over is unconfirmed, so both guesses run. */
 export const SYSTEMS = {
@@ -34,6 +34,10 @@ export class Phone {
 
   get wall() {
     return wallAt(this.now, this.zone);
+  }
+
+  get wallReached() {
+    return wallReachedAt(this.now, this.zone);
   }
 
   get today() {

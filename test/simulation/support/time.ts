@@ -70,3 +70,9 @@ export const seasonAt = (instant: number, zone: string) =>
 
 export const wallAt = (instant: number, zone: string) =>
   instant + seasonAt(instant, zone).offset;
+
+/** The furthest that a zone's clock has got: a time that daylight saving repeats counts once. */
+export function wallReachedAt(instant: number, zone: string) {
+  const {until, offset} = seasonAt(instant - HOUR, zone);
+  return Math.max(wallAt(instant, zone), Math.min(instant, until - 1) + offset);
+}

@@ -33,7 +33,16 @@ export const appStore = createPretendStore();
 function keepAcrossReloads<State>(name: string, store: StoreApi<State>): void {
   const key = `pretend-phone:${name}`;
   store.setState(JSON.parse(localStorage.getItem(key) ?? '{}'));
-  store.subscribe(state => localStorage.setItem(key, JSON.stringify(state)));
+  let saved = store.getState();
+  const save = (): void => {
+    if (saved !== store.getState()) {
+      saved = store.getState();
+      localStorage.setItem(key, JSON.stringify(saved));
+    }
+  };
+  // Once for a burst of changes, such as fifty reminders being set.
+  store.subscribe(() => setTimeout(save));
+  window.addEventListener('pagehide', save);
 }
 
 keepAcrossReloads('switches', switches);

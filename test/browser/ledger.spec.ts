@@ -46,6 +46,20 @@ test('a swipe rescues', async ({holder, page}) => {
   await expect(moneyAtRisk(page)).toHaveText('$129');
 });
 
+test('a row left swiped open closes when another ticket takes its place', async ({
+  holder,
+}) => {
+  await holder.open({items: samples.slice(0, 2)});
+  await holder.tap('Search');
+  await holder.swipe('Running shoes');
+  await expect(holder.control('Delete')).toBeVisible();
+
+  await holder.type({Search: 'gift'});
+  await expect(holder.control('Delete')).toBeHidden();
+  await holder.tap('Gift card');
+  await expect(holder.control('Gift card', 'heading')).toBeVisible();
+});
+
 test('a long ledger mounts only the rows near the screen, and reaches later ones', async ({
   holder,
   page,

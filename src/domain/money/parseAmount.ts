@@ -1,5 +1,5 @@
 import {fail, succeed, type Result} from '../result';
-import {decimalsOf, MAX_AMOUNT, maxAmountMinor} from './currencies';
+import {decimalsOf, maxAmountMinor} from './currencies';
 import {formatMoney} from './formatMoney';
 import {readNumber, toAsciiDigits, type WrittenNumber} from './readNumber';
 

@@ -19,6 +19,9 @@ interface TicketListProps {
   onRescue(item: Item): void;
 }
 
+// Mounting a swipeable row is costly, so a search or a save refills those on screen.
+const byPosition = (_: Item, index: number): string => String(index);
+
 function TicketListView({
   rows,
   isEmpty,
@@ -46,6 +49,7 @@ function TicketListView({
   return (
     <FlatList
       data={rows}
+      keyExtractor={byPosition}
       renderItem={renderRow}
       initialNumToRender={6}
       maxToRenderPerBatch={4}

@@ -1,4 +1,4 @@
-import {memo, useRef, useState, type ReactNode} from 'react';
+import {memo, useLayoutEffect, useRef, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
 import Swipeable, {
@@ -45,10 +45,20 @@ function TicketRowView({
 }: TicketRowProps): ReactNode {
   const format = useFormat();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const isSwiped = swipedId === item.id;
   const {kind, title, merchant} = item;
   const amount = format.money(item);
   const countdown = format.countdown(item.expiresOn);
+
+  // Buttons that were opened for one ticket must not act on the next to fill this row.
+  useLayoutEffect(() => {
+    if (swipedId !== null && !isSwiped) {
+      swipeable.current?.close();
+      swipeable.current?.reset();
+      setSwipedId(null);
+    }
+  }, [swipedId, isSwiped]);
 
   const act = (name: string): void => {
     swipeable.current?.close();
@@ -83,9 +93,9 @@ function TicketRowView({
       containerStyle={styles.row}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableWillOpen={() => setIsSwiped(true)}
-      onSwipeableClose={() => setIsSwiped(false)}>
+      onSwipeableOpenStartDrag={() => setSwipedId(item.id)}
+      onSwipeableWillOpen={() => setSwipedId(item.id)}
+      onSwipeableClose={() => setSwipedId(null)}>
       <Pressable
         role="button"
         aria-label={[title, merchant, amount, countdown.text]

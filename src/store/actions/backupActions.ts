@@ -4,9 +4,9 @@ import {
   type Backup,
   type BackupProblem,
 } from '@domain/backup';
-import {batchesOf} from '@domain/batches';
 import {isSameData} from '@domain/isSameData';
-import {applyChange} from '@domain/items/item';
+import {importSteps} from '@domain/items/importSteps';
+import {applyChange, type ItemChange} from '@domain/items/item';
 import {mergeItems, type Merge} from '@domain/items/merge';
 import {passesFreeLimit} from '@domain/items/ticketLimit';
 import {fail, succeed, type Result} from '@domain/result';
@@ -17,8 +17,6 @@ import {readBackup, writeBackup} from '@storage/backupFile';
 import type {Core, Outcome} from '../core';
 import type {SyncReminders} from '../reminders/reminderSync';
 import {selectHasPlus, selectLedger, selectRescues} from '../selectors';
-
-const TICKETS_PER_WRITE = 250;
 
 export interface ImportPlan extends Merge {
   changesSettings: boolean;
@@ -98,20 +96,19 @@ export function createBackupActions(
         if (needsPlus) {
           return fail('limit');
         }
-        let written = 0;
+        const written: ItemChange = {put: [], remove: []};
         try {
-          // First, since a repeat removes nothing once the newer edits are in.
-          if (remove.length > 0) {
-            await writer.change({put: [], remove});
-            set({items: applyChange(get().items, {put: [], remove})});
-          }
-          for (const batch of batchesOf(put, TICKETS_PER_WRITE)) {
-            if (written > 0) {
-              onProgress(written / put.length);
+          for (const step of importSteps({put, remove}, get().items)) {
+            if (written.put.length > 0) {
+              onProgress(written.put.length / put.length);
               await letScreenDraw();
             }
-            await writer.putEach(batch);
-            written += batch.length;
+            const {isWhole, ...change} = step;
+            await (isWhole
+              ? writer.change(change)
+              : writer.putEach(change.put));
+            written.put.push(...change.put);
+            written.remove.push(...change.remove);
           }
           if (changesSettings) {
             const settings = {...get().settings, ...backup.settings};
@@ -119,12 +116,7 @@ export function createBackupActions(
             set({settings});
           }
         } finally {
-          set({
-            items: applyChange(get().items, {
-              put: put.slice(0, written),
-              remove: [],
-            }),
-          });
+          set({items: applyChange(get().items, written)});
           syncReminders();
         }
         log('backup_imported');

@@ -2,7 +2,13 @@ import {must} from '../../simulation/support/must';
 import {seededRandom, type Random} from '../../simulation/support/random';
 import {chooseDeed, type Deed} from './deeds';
 import type {Device} from './Device';
-import {describeTicket, differences, NOTHING, type Holdings} from './holdings';
+import {
+  describeTicket,
+  differences,
+  moneyByOrigin,
+  NOTHING,
+  type Holdings,
+} from './holdings';
 
 const DEEDS_IN_A_SEQUENCE = 12;
 const HOUR = 3_600_000;
@@ -127,6 +133,14 @@ export class Sequence {
         isShown === isStored || (device.flash.isFull && isShown === was),
         'storage holds what is shown',
         evidence,
+      );
+    }
+    const [was, willBe] = [before, deed.after].map(moneyByOrigin);
+    for (const [origin, cents] of moneyByOrigin(stored)) {
+      must(
+        cents === was.get(origin) || cents === willBe.get(origin),
+        'a cut-off import neither loses nor doubles the money of a split ticket',
+        {was: was.get(origin), willBe: willBe.get(origin), cents},
       );
     }
     device.flash.isFull = false;

@@ -60,3 +60,12 @@ export function differences(found: Holdings, wanted: Holdings) {
     ...[...wantedLines].map(line => `wanted ${line}`),
   ];
 }
+
+/** Each ticket's amount together with the parts used from it. */
+export function moneyByOrigin({tickets}: Holdings) {
+  const sums = new Map<string, number>();
+  for (const {id, splitFrom = id, amountMinor} of Object.values(tickets)) {
+    sums.set(splitFrom, (sums.get(splitFrom) ?? 0) + amountMinor);
+  }
+  return sums;
+}

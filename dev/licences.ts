@@ -16,9 +16,9 @@ const read = (path: string): string =>
   readFileSync(path, 'utf8').replaceAll('\r', '');
 
 function workOf(name: string, licence: string, file: string): Work {
-  const notice = (file.match(COPYRIGHT_LINE) ?? [])
-    .map(line => line.trim())
-    .join('\n');
+  const notice = [
+    ...new Set(file.match(COPYRIGHT_LINE)?.map(line => line.trim())),
+  ].join('\n');
   const paragraphs = file
     .replace(COPYRIGHT_LINE, '')
     .replace(/[-=]{4,}/g, '')

@@ -1,8 +1,9 @@
 // Captures every tour, or those named as arguments, into build/screenshots/.
-import {chromium, type Browser, type Page} from '@playwright/test';
+import {chromium, type Browser} from '@playwright/test';
 import {parseArgs} from 'node:util';
 import {batchesOf} from '@domain/batches';
 import {chromiumOptions} from './drive/chromium';
+import {enlargeText} from './drive/enlargeText';
 import {Holder, ZONE} from './drive/Holder';
 import {serveBuild} from './drive/serveBuild';
 import {TOURS} from './drive/tours';
@@ -35,35 +36,6 @@ const LOOKS: Look[] = [
   })),
 ];
 
-/** A browser has no system text size, so this enlarges text as a phone would. The card is a picture and stays. */
-async function scaleText(page: Page, scale: number): Promise<void> {
-  await page.evaluate(factor => {
-    const texts = [
-      ...document.querySelectorAll<HTMLElement>(
-        'div[dir], span, input, textarea',
-      ),
-    ]
-      .filter(
-        element =>
-          !element.dataset.scaled &&
-          !element.closest('[role=img][aria-label^=Rescued]'),
-      )
-      .map(element => {
-        const {fontSize, lineHeight, fontFamily} = getComputedStyle(element);
-        return {element, fontSize, lineHeight, fontFamily};
-      });
-    for (const {element, fontSize, lineHeight, fontFamily} of texts) {
-      if (fontFamily.includes('Manrope')) {
-        // On a phone the tab labels stop growing here.
-        const growth = element.closest('[role=tablist]') ? 1.2 : factor;
-        element.dataset.scaled = 'yes';
-        element.style.fontSize = `${parseFloat(fontSize) * growth}px`;
-        element.style.lineHeight = `${parseFloat(lineHeight) * growth}px`;
-      }
-    }
-  }, scale);
-}
-
 async function capture(
   browser: Browser,
   baseURL: string,
@@ -81,14 +53,17 @@ async function capture(
     let step = 0;
     await TOURS[tourName]?.(new Holder(page), async state => {
       await page.waitForTimeout(SETTLE_MS);
-      if (textScale) {
-        await scaleText(page, textScale);
+      const restoreText = textScale
+        ? await enlargeText(page, textScale)
+        : undefined;
+      if (restoreText) {
         await page.waitForTimeout(SETTLE_MS);
       }
       step += 1;
       await page.screenshot({
         path: `build/screenshots/${name}/${tourName}-${step}-${state}.png`,
       });
+      await restoreText?.();
     });
     await page.close();
   }

@@ -1,5 +1,6 @@
 import type {Day, TimeOfDay} from './days';
 import {memoize} from './memoize';
+import {isolated} from './text';
 
 const STYLES = {
   /** Thursday, January 7 */
@@ -22,7 +23,9 @@ const formatterFor = memoize(
 );
 
 export const formatDay = (day: Day, style: DayStyle, locale: string): string =>
-  formatterFor(locale, style).format(Date.parse(`${day}T12:00:00Z`));
+  isolated(formatterFor(locale, style).format(Date.parse(`${day}T12:00:00Z`)));
 
 export const formatTime = (time: TimeOfDay, locale: string): string =>
-  formatterFor(locale, 'time').format(Date.parse(`2000-01-01T${time}:00Z`));
+  isolated(
+    formatterFor(locale, 'time').format(Date.parse(`2000-01-01T${time}:00Z`)),
+  );

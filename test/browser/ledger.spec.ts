@@ -108,7 +108,7 @@ for (const [locale, typed, row, date] of [
     'ar-EG',
     '١٢٣٤٫٥٠',
     /^Gift card, .*١٬٢٣٤٫٥٠.*ج\.م.*, ٦٦ days$/,
-    /١٤ مارس ٢٠٢٧$/,
+    /١٤ مارس ٢٠٢٧\u2069$/,
   ],
 ] as const) {
   test.describe(locale, () => {

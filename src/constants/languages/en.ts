@@ -30,13 +30,13 @@ const kinds: Record<
   },
   return_window: {
     name: 'Return window',
-    blurb: 'Something to send back',
+    blurb: 'A purchase to return',
     noun: 'return window',
     hint: '30 days is common; electronics can be 14 or 15. Check your receipt.',
   },
   fsa: {
     name: 'FSA balance',
-    blurb: 'Spend by plan year end',
+    blurb: 'Spend by year end',
     noun: 'FSA balance',
     hint: 'Often December 31. Your plan may give you until March 15, or carry some over. Check with your employer.',
   },
@@ -432,7 +432,6 @@ export const en = {
     reminderTime: 'Reminder time',
     yourData: 'Your data',
     diagnostics: 'Diagnostics',
-
     about: 'About',
     version: 'Version',
     licences: 'Licences',
@@ -462,7 +461,6 @@ export const en = {
       tooMany: `A backup holds at most ${number(MAX_BACKUP_TICKETS)} tickets.`,
     },
     import: 'Import',
-
     importTitle: 'Import a backup',
     reading: 'Reading the file',
     importing: 'Importing',

@@ -5,6 +5,7 @@ export const TAB_BAR_OVERLAP = 48;
 
 export const layout = StyleSheet.create({
   fill: {flex: 1},
+  grow: {flexGrow: 1},
   shrink: {flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: 12},
   /** Ends of a row, which stack when large text leaves no room. */

@@ -30,4 +30,7 @@ export const TYPE = {
   caption: {fontFamily: FONTS.medium, fontSize: 13, lineHeight: 18},
 } satisfies Record<string, TextStyle>;
 
+/** Headers and large type follow the system's text size only this far, leaving room for the rest. */
+export const LARGE_TYPE_GROWTH = 1.4;
+
 export type TypePreset = keyof typeof TYPE;

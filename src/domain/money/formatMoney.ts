@@ -1,4 +1,5 @@
 import {memoize} from '../memoize';
+import {isolated} from '../text';
 import {decimalsOf, minorPerUnit, type Money} from './currencies';
 
 const exactly = (decimals: number): Intl.NumberFormatOptions => ({
@@ -29,7 +30,7 @@ export function formatMoney(
 ): string {
   const units = amountMinor / minorPerUnit(currency);
   const decimals = Number.isInteger(units) ? 0 : decimalsOf(currency);
-  return withSymbol(locale, currency, decimals).format(units);
+  return isolated(withSymbol(locale, currency, decimals).format(units));
 }
 
 /** "129.00": the amount as it stands in a field. */

@@ -11,7 +11,7 @@ export type AmountProblem =
   | 'aboveMaximum';
 
 const LONGEST_AMOUNT = 60;
-const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
+const DIRECTION_MARKS = /[\u061c\u200e\u200f\u2066-\u2069]/g;
 
 /** Never rounds. Spare zeros pass (¥5000.00), except three, which may be thousands. */
 export function toMinorUnits(

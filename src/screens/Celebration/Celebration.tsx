@@ -53,18 +53,18 @@ export function Celebration({
                 disabled={isSharing}
                 onPress={share}
               />
-              <View style={layout.row}>
+              <View style={layout.wrap}>
                 <Button
                   look="plain"
                   label={strings.rescue.undo}
                   onPress={params.isNew ? undo : () => undoSheet.open(true)}
-                  style={layout.fill}
+                  style={layout.grow}
                 />
                 <Button
                   look="plain"
                   label={strings.common.done}
                   onPress={navigation.goBack}
-                  style={layout.fill}
+                  style={layout.grow}
                 />
               </View>
             </>

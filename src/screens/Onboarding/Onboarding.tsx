@@ -3,10 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {Button, Card, Mark, Text} from '@components/atoms';
 import {Page, Themed} from '@components/templates';
 import {strings} from '@constants/languages';
-import {layout, NAVY_THEME} from '@constants/theme';
+import {LARGE_TYPE_GROWTH, NAVY_THEME} from '@constants/theme';
 import {useTask} from '@hooks/useTask';
 import {useActions} from '@store/useStore';
 import {useChangeSettings} from '../shared/useChangeSettings';
+import {Fitted} from './partials/Fitted';
 import {
   PrivacyPicture,
   RemindersPicture,
@@ -73,13 +74,13 @@ export function Onboarding(): ReactNode {
         }>
         <View style={styles.brand}>
           <Mark width={30} />
-          <Text preset="title" maxFontSizeMultiplier={1.4}>
+          <Text preset="title" maxFontSizeMultiplier={LARGE_TYPE_GROWTH}>
             {strings.appName}
           </Text>
         </View>
-        <View style={[layout.stack, styles.picture]}>
+        <Fitted>
           <Picture />
-        </View>
+        </Fitted>
         <Text role="heading" aria-live="polite" preset="display">
           {words.lead}
           {'\n'}
@@ -97,7 +98,6 @@ export function Onboarding(): ReactNode {
 
 const styles = StyleSheet.create({
   brand: {flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 20},
-  picture: {flexGrow: 1, justifyContent: 'center', paddingVertical: 12},
   dots: {flexDirection: 'row', gap: 6, marginTop: 8, marginBottom: 16},
   dot: {width: 8, height: 8},
   currentDot: {width: 26},

@@ -55,7 +55,7 @@ export function usePasteEmail(): PasteEmailState {
     setError(strings.paste.tooLong(MAX_EMAIL_LENGTH));
 
   function changeText(next: string): void {
-    if (next.length > MAX_EMAIL_LENGTH) {
+    if (!fitsLength(next, MAX_EMAIL_LENGTH)) {
       return refuseLength();
     }
     setText(next);

@@ -5,6 +5,7 @@ import {Sheet} from '@components/organisms';
 import {strings} from '@constants/languages';
 import type {Item} from '@domain/items/item';
 import {parseUsed} from '@domain/items/rescue';
+import {breakable} from '@domain/text';
 import type {SheetControl} from '@hooks/useSheet';
 import {useTask} from '@hooks/useTask';
 import {useShowToast} from '@hooks/useToast';
@@ -52,7 +53,7 @@ function RescueForm({item, onRescued, onOutdated}: RescueFormProps): ReactNode {
         isAmount
         selectTextOnFocus
         label={strings.rescue.amountUsed}
-        suffix={strings.rescue.of(format.money(item))}
+        suffix={strings.rescue.of(breakable(format.money(item)))}
         value={text}
         error={problem.field}
         onChangeText={typed => {

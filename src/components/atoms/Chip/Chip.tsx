@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {layout, RADIUS, type ColorRole} from '@constants/theme';
 import {useTheme} from '@hooks/useTheme';
 import {Icon, type IconName} from '../Icon';
@@ -21,10 +21,18 @@ interface ChipProps {
   name?: string;
   icon?: IconName;
   look: ChipLook;
+  style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
 
-export function Chip({text, name, icon, look, onPress}: ChipProps): ReactNode {
+export function Chip({
+  text,
+  name,
+  icon,
+  look,
+  style,
+  onPress,
+}: ChipProps): ReactNode {
   const {colors} = useTheme();
   const {ink, fill, edge} = LOOKS[look];
   return (
@@ -36,6 +44,7 @@ export function Chip({text, name, icon, look, onPress}: ChipProps): ReactNode {
         styles.chip,
         icon ? styles.withIcon : styles.even,
         {backgroundColor: colors[fill], borderColor: colors[edge]},
+        style,
       ]}>
       {icon && <Icon name={icon} size={18} color={ink} />}
       <Text

@@ -15,8 +15,8 @@ export function sizeToFit(
   largest: number,
 ): number {
   const marks = amount.match(/[\s.,]/g)?.length ?? 0;
-  const digits = amount.match(/\d/g)?.length ?? 0;
-  const signs = amount.length - marks - digits;
+  const digits = amount.match(/\p{Nd}/gu)?.length ?? 0;
+  const signs = amount.replace(/\p{Cf}/gu, '').length - marks - digits;
   return Math.min(
     largest,
     Math.floor(

@@ -1,5 +1,6 @@
 import {useCallback, useRef, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, View, type ViewProps} from 'react-native';
+import {ScrollView, View, type ViewProps} from 'react-native';
+import {layout} from '@constants/theme';
 import {RevealContext, type Reveal} from '@hooks/useReveal';
 
 const MARGIN = 28;
@@ -42,7 +43,7 @@ export function Scroller({
       ref={scrollView}
       tabIndex={isReadOnly ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.grow}
+      contentContainerStyle={layout.grow}
       scrollEventThrottle={32}
       onScroll={({nativeEvent}) => {
         sight.current.top = nativeEvent.contentOffset.y;
@@ -51,11 +52,9 @@ export function Scroller({
         sight.current.height = nativeEvent.layout.height;
         reveal(wanted.current);
       }}>
-      <View ref={content} collapsable={false} style={[styles.grow, style]}>
+      <View ref={content} collapsable={false} style={[layout.grow, style]}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({grow: {flexGrow: 1}});

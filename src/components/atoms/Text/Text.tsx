@@ -4,7 +4,12 @@ import {
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import {TYPE, type ColorRole, type TypePreset} from '@constants/theme';
+import {
+  LARGE_TYPE_GROWTH,
+  TYPE,
+  type ColorRole,
+  type TypePreset,
+} from '@constants/theme';
 import {useTheme} from '@hooks/useTheme';
 
 export interface TextProps extends NativeTextProps {
@@ -23,6 +28,9 @@ export function Text({
   const {colors} = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        preset === 'display' ? LARGE_TYPE_GROWTH : undefined
+      }
       {...props}
       style={[presets[preset], {color: colors[color], textAlign: align}, style]}
     />

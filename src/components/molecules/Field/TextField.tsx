@@ -1,7 +1,7 @@
 import {useRef, useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {Icon, Text, type IconName} from '@components/atoms';
-import {layout} from '@constants/theme';
+import {LARGE_TYPE_GROWTH, layout} from '@constants/theme';
 import {useReveal} from '@hooks/useReveal';
 import {useTheme} from '@hooks/useTheme';
 import {FieldFrame, type FieldProps} from './FieldFrame';
@@ -59,6 +59,7 @@ export function TextField({
           autoComplete="off"
           inputMode={isAmount ? 'decimal' : undefined}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={isAmount ? LARGE_TYPE_GROWTH : undefined}
           multiline={height !== undefined}
           placeholderTextColor={colors.muted}
           {...input}
@@ -76,7 +77,10 @@ export function TextField({
           ]}
         />
         {suffix && (
-          <Text color="muted" style={[layout.shrink, styles.suffix]}>
+          <Text
+            color="muted"
+            maxFontSizeMultiplier={LARGE_TYPE_GROWTH}
+            style={[layout.shrink, styles.suffix]}>
             {suffix}
           </Text>
         )}

@@ -33,7 +33,7 @@ export const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   longAmount: {fontSize: TYPE.title.fontSize, minHeight: 60},
-  multiline: {textAlignVertical: 'top'},
-  suffix: {maxWidth: '45%'},
+  multiline: {fontSize: TYPE.body.fontSize, textAlignVertical: 'top'},
+  suffix: {maxWidth: '40%'},
   value: {flexGrow: 1},
 });

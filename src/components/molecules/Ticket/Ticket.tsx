@@ -1,71 +1,49 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Card, KindTile, Perforation, Text} from '@components/atoms';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Card, KindTile, Text} from '@components/atoms';
 import {layout} from '@constants/theme';
 import type {Kind} from '@domain/items/item';
-import {useTheme} from '@hooks/useTheme';
+import {breakable} from '@domain/text';
+import {Stub, type StubContent} from './Stub';
+
+// The amount moves under the names when it would leave them less than this.
+const NARROWEST_NAMES = 96;
 
 interface TicketProps {
   kind: Kind;
   title: string;
-  merchant?: string;
+  detail?: string;
   amount: string;
-  countdown: {figure: string; unit?: string; isUrgent: boolean};
+  stub: StubContent;
 }
 
-/** A ledger row: the details on the ticket and the countdown on its stub. */
 export function Ticket({
   kind,
   title,
-  merchant,
+  detail,
   amount,
-  countdown: {figure, unit, isUrgent},
+  stub,
 }: TicketProps): ReactNode {
-  const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
   return (
     <Card style={styles.ticket}>
       <KindTile kind={kind} size={46} />
       <View style={[layout.fill, layout.spread, styles.details]}>
-        <View style={styles.names}>
+        <View style={[styles.names, {flexBasis: NARROWEST_NAMES * fontScale}]}>
           <Text preset="heading" numberOfLines={2}>
             {title}
           </Text>
-          {merchant ? (
+          {detail ? (
             <Text preset="caption" color="muted" numberOfLines={1}>
-              {merchant}
+              {detail}
             </Text>
           ) : null}
         </View>
-        <Text preset="heading" style={layout.shrink}>
-          {amount}
+        <Text preset="heading" style={styles.amount}>
+          {breakable(amount)}
         </Text>
       </View>
-      <View
-        style={[
-          layout.centre,
-          styles.stub,
-          isUrgent && {backgroundColor: colors.urgentFill},
-        ]}>
-        <Perforation
-          edge="left"
-          lineColor={isUrgent ? colors.card : colors.divider}
-          notchColor={colors.background}
-          notchRadius={7}
-        />
-        <Text
-          preset={unit ? 'title' : 'strong'}
-          color={isUrgent ? 'urgent' : 'text'}>
-          {figure}
-        </Text>
-        {unit && (
-          <Text
-            preset="label"
-            color={isUrgent ? 'urgent' : 'muted'}
-            style={styles.unit}>
-            {unit}
-          </Text>
-        )}
-      </View>
+      <Stub content={stub} />
     </Card>
   );
 }
@@ -84,8 +62,6 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     paddingVertical: 10,
   },
-  // The amount moves under the names when it would leave them less than this.
-  names: {flexGrow: 1, flexShrink: 1, flexBasis: 96},
-  stub: {alignSelf: 'stretch', minWidth: 70, paddingHorizontal: 6},
-  unit: {marginTop: -3},
+  names: {flexGrow: 1, flexShrink: 1},
+  amount: {maxWidth: '100%'},
 });

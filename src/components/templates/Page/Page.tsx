@@ -5,7 +5,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton, Scroller, Text} from '@components/atoms';
 import {Toast} from '@components/molecules';
 import {strings} from '@constants/languages';
-import {layout, TAB_BAR_OVERLAP} from '@constants/theme';
+import {
+  LARGE_TYPE_GROWTH,
+  layout,
+  TAB_BAR_OVERLAP,
+  type TypePreset,
+} from '@constants/theme';
 import {useTheme} from '@hooks/useTheme';
 import {pageStyles} from './styles';
 
@@ -21,6 +26,11 @@ interface PageProps extends PropsWithChildren {
   /** `reading` is text with no controls; `fixed` is for content that scrolls by itself. */
   body?: 'scrolling' | 'reading' | 'fixed';
 }
+
+const LONGEST_LARGE_TITLE = 24;
+
+const presetToFit = (title: string): TypePreset =>
+  title.length > LONGEST_LARGE_TITLE ? 'strong' : 'title';
 
 /** The frame of every screen: safe areas, header, keyboard and toast. */
 export function Page({
@@ -62,8 +72,8 @@ export function Page({
               {title && (
                 <Text
                   role="heading"
-                  preset={subtitle ? 'display' : 'title'}
-                  maxFontSizeMultiplier={1.4}>
+                  preset={subtitle ? 'display' : presetToFit(title)}
+                  maxFontSizeMultiplier={LARGE_TYPE_GROWTH}>
                   {title}
                 </Text>
               )}
@@ -71,7 +81,7 @@ export function Page({
                 <Text
                   preset="subtitle"
                   color="muted"
-                  maxFontSizeMultiplier={1.4}>
+                  maxFontSizeMultiplier={LARGE_TYPE_GROWTH}>
                   {subtitle}
                 </Text>
               )}

@@ -36,7 +36,7 @@ export function DeadlineCard({
       format.day(reminder.day, 'short'),
     );
     return [
-      `${deadline} · ${format.countdown(day).text}`,
+      deadline,
       days.length > 0 ? strings.form.remindersOn(days) : whyNone,
     ];
   }
@@ -49,7 +49,14 @@ export function DeadlineCard({
       style={[layout.row, styles.deadline]}>
       <Icon name="bell-ring-outline" />
       <View style={layout.fill}>
-        <Text preset="strong">{headline}</Text>
+        <View style={layout.spread}>
+          <Text preset="strong" style={layout.shrink}>
+            {headline}
+          </Text>
+          {day !== '' && !isBehind && (
+            <Text preset="label">{format.countdown(day).text}</Text>
+          )}
+        </View>
         <Text preset="caption">{detail}</Text>
       </View>
       {isEditable && <Icon name="pencil-outline" size={18} />}

@@ -8,6 +8,7 @@ import type {Kind} from '@domain/items/item';
 import {quickDatesFor} from '@domain/items/presets';
 import {useFormat} from '@store/useFormat';
 import {useDayPicker} from '../../shared/useDayPicker';
+import {styles} from '../styles';
 import {useDraftField} from '../useDraftField';
 import {DeadlineCard} from './DeadlineCard';
 
@@ -49,6 +50,7 @@ export function ExpiryFields({kind}: {kind: Kind}): ReactNode {
                 }
                 look={day === value ? 'chosen' : 'choice'}
                 onPress={() => set(day)}
+                style={quickDates.length > 4 && styles.third}
               />
             ))}
           </View>

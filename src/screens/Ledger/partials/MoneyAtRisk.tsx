@@ -51,14 +51,14 @@ export function MoneyAtRisk({isBrief}: {isBrief: boolean}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: {paddingHorizontal: 22, paddingTop: 12, paddingBottom: 16},
-  top: {marginBottom: -4},
+  hero: {paddingHorizontal: 20, paddingTop: 12, paddingBottom: 16},
+  top: {columnGap: 4, marginBottom: -4},
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     maxWidth: '100%',
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     paddingVertical: 7,
   },
   footnote: {marginTop: 8},

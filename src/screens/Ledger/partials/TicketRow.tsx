@@ -105,7 +105,7 @@ function TicketRowView({
         onAccessibilityAction={({nativeEvent}) => act(nativeEvent.actionName)}
         onPress={() => onOpen(item)}
         style={({pressed}) => pressed && !isSwiped && layout.pressed}>
-        <Ticket {...{kind, title, merchant, amount, countdown}} />
+        <Ticket {...{kind, title, amount}} detail={merchant} stub={countdown} />
       </Pressable>
     </Swipeable>
   );

@@ -50,9 +50,9 @@ export function TicketsPicture(): ReactNode {
           <Ticket
             kind={kind}
             title={strings.kinds[kind].name}
-            merchant={strings.kinds[kind].blurb}
+            detail={strings.kinds[kind].blurb}
             amount={format.money(money)}
-            countdown={format.countdown(addDays(format.today, days))}
+            stub={format.countdown(addDays(format.today, days))}
           />
         </View>
       ))}

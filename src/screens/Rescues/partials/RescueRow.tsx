@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Card, KindTile} from '@components/atoms';
-import {Row} from '@components/molecules';
-import {layout} from '@constants/theme';
+import {StyleSheet} from 'react-native';
+import {Tappable} from '@components/atoms';
+import {Ticket} from '@components/molecules';
 import type {RescuedItem} from '@domain/items/item';
 import {moneyRescued} from '@domain/items/rescue';
 import {useServices} from '@services/services';
@@ -13,29 +12,21 @@ export function RescueRow({rescue}: {rescue: RescuedItem}): ReactNode {
   const navigation = useAppNavigation();
   const {clock} = useServices();
   const format = useFormat();
-  const day = format.briefDay(clock.dayAt(Date.parse(rescue.rescuedAt)));
+  const {id, kind, title, merchant, rescuedAt} = rescue;
+  const amount = format.money(moneyRescued(rescue));
+  const day = format.briefDay(clock.dayAt(Date.parse(rescuedAt)));
+  const detail = [day, merchant].filter(Boolean).join(' · ');
 
   return (
-    <Card style={[layout.row, styles.card]}>
-      <KindTile kind={rescue.kind} size={46} />
-      <View style={layout.fill}>
-        <Row
-          isBold
-          title={rescue.title}
-          value={format.money(moneyRescued(rescue))}
-          detail={[rescue.merchant, day].filter(Boolean).join(' · ')}
-          onPress={() =>
-            navigation.navigate('Celebration', {
-              rescueId: rescue.id,
-              isNew: false,
-            })
-          }
-        />
-      </View>
-    </Card>
+    <Tappable
+      label={`${title}, ${amount}, ${detail}`}
+      onPress={() =>
+        navigation.navigate('Celebration', {rescueId: id, isNew: false})
+      }
+      style={styles.row}>
+      <Ticket {...{kind, title, detail, amount}} stub="rescued" />
+    </Tappable>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {marginBottom: 8, paddingHorizontal: 12, paddingVertical: 6},
-});
+const styles = StyleSheet.create({row: {marginBottom: 8}});

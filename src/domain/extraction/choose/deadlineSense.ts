@@ -28,7 +28,7 @@ const WEIGHTS = {
   duty: 1,
   revised: 2,
   grace: 5,
-  besideReturn: -2,
+  sideMatter: -2,
   issuerActs: -4,
   otherKind: -10,
   superseded: -8,
@@ -63,7 +63,7 @@ function fitToKind(
     }
     return subject === 'payment' || subject === 'held'
       ? WEIGHTS.otherKind
-      : WEIGHTS.besideReturn;
+      : WEIGHTS.sideMatter;
   }
   if (kind === 'fsa') {
     const [opening] = ACTIONS.allIn(lastClause(before));
@@ -79,6 +79,9 @@ function fitToKind(
       !NO_GRACE.occurIn(lead + after)
       ? WEIGHTS.grace
       : 0;
+  }
+  if (action === 'file' && kind !== 'other' && subject !== 'held') {
+    return WEIGHTS.sideMatter;
   }
   return isReturn && subject !== 'held' ? WEIGHTS.otherKind : 0;
 }

@@ -17,6 +17,7 @@ export interface MoneyChoice {
 
 const SURE = 3;
 const CLOSE_CALL = 1;
+const LONGEST_NOTE = 360;
 
 const keyOf = ({amountMinor, currency}: Money): string =>
   `${amountMinor} ${currency}`;
@@ -36,7 +37,12 @@ function sureAmong(ranked: WeighedAmount[]): WeighedAmount[] {
   const isPrice = ranked.some(
     each => each.weight <= -SURE && isSame(each, best),
   );
-  return !isPrice && competitors.every(each => isSame(each, best))
+  // A sentence in a longer mail would say so if its amount were the holder's.
+  const isAside =
+    best.weight === 0 &&
+    best.passage.text.endsWith('.') &&
+    best.passage.message.lines.join('').length > LONGEST_NOTE;
+  return !isPrice && !isAside && competitors.every(each => isSame(each, best))
     ? competitors
     : [];
 }

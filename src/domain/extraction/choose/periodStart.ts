@@ -11,12 +11,14 @@ import {
 import type {ReadDate} from '../find/dates';
 import type {Mention} from '../find/mention';
 import type {Period} from '../find/periods';
+import {firstClause} from '../text/clauses';
 import type {Passage} from '../text/passages';
 
 /** `mail` is the day the mail was written; `unknown` is a start that is named and not dated. */
 type PeriodStart = Day | 'mail' | 'unknown';
 
-type DateLabel = StartEvent | 'unlabelled';
+/** A `stamp` is a day with the time after it, as a till prints. */
+type DateLabel = StartEvent | 'stamp' | 'unlabelled';
 
 const NAMES_START =
   /^[^.;]{0,40}?\b(?:from|of|after|following|since|starting|beginning|starts|begins)\b(.{0,60})/i;
@@ -24,6 +26,9 @@ const MOVES_ON = /\b(?:until|by|through|expir\w+|and|but|so|i\.e|that's)\b/i;
 const COUNTS_DOWN_BEFORE =
   /\b(?:in|next|another|only|just) $|\b(?:label|authori[sz]ation|rma)\b/i;
 const COUNTS_DOWN_AFTER = /^ (?:left|remaining|to go)/i;
+const OTHER_EVENT =
+  /^(?: on)? (?:the|your) (?!(?:day|date) (?:it |above|below|shown))/i;
+const TELLING_WORDS = /(?!original)\b[a-z]{5,}/gi;
 const POINTS_BACK = /^ (?:that|this|then)\b/i;
 
 /** These are dated in advance. Any other event counts once it has happened. */
@@ -53,6 +58,9 @@ function daysOfEvents(
     if (label && !days.has(label) && (hasHappened || PLANNED.includes(label))) {
       days.set(label, date.value.day);
     }
+    if (hasHappened && /^ \d\d?:\d\d/.test(date.after)) {
+      days.set('stamp', date.value.day);
+    }
   }
   return days;
 }
@@ -66,7 +74,7 @@ function standInsFor(
   switch (event) {
     case 'issue':
       // Store credit is issued at the return, well after the purchase.
-      return kind === 'store_credit' ? [] : ['purchase'];
+      return kind === 'store_credit' ? ['stamp'] : ['purchase', 'stamp'];
     case 'purchase':
       return ['issue', 'unlabelled'];
     case 'shipping':
@@ -140,8 +148,19 @@ export function periodStarts(
     if (event) {
       return startOf(event);
     }
+    const past = dates.filter(({value}) => value.day <= today);
+    if (OTHER_EVENT.test(start)) {
+      // "60 days from the fitting" must not be counted from the mail, which comes later.
+      const words = firstClause(start).match(TELLING_WORDS) ?? [];
+      const named = past.find(date =>
+        words.some(word => date.before.includes(word)),
+      );
+      return named?.value.day ?? eventDays.get('unlabelled') ?? 'unknown';
+    }
+    const justBefore =
+      nearby[0] ?? past.find(date => date.passage === passage.previous);
     return (
-      (POINTS_BACK.test(start) ? nearby[0]?.value.day : undefined) ??
+      (POINTS_BACK.test(start) ? justBefore?.value.day : undefined) ??
       dayOfAny(usualStarts(kind)) ??
       'mail'
     );

@@ -30,10 +30,13 @@ const WEIGHTS = {
   plainLabel: 4,
   changedTo: 9,
   bothSides: 1,
+  worthOfHolding: 1.5,
   tabulated: 1,
   namesHolding: 0.5,
   neverEnds: -1.5,
+  yours: 0.25,
   whole: -4,
+  rangeEnd: -4,
   subtracted: -6,
   earlier: -9,
   footer: -2.5,
@@ -85,12 +88,18 @@ function weigh(mention: Mention<Money>, kind: Kind): WeighedAmount {
   const adjustments = sumWhere([
     [before?.role === 'given' && weightOf(after) > 0, WEIGHTS.bothSides],
     [inFavour > 0 && end === passage.text.length, WEIGHTS.tabulated],
+    [
+      before?.role === 'worth' && NAMES_HOLDING.occurIn(words),
+      WEIGHTS.worthOfHolding,
+    ],
     [NAMES_HOLDING.occurIn(lead + mention.after), WEIGHTS.namesHolding],
     [
       inFavour > WEIGHTS.plainLabel && NEVER_ENDS.occurIn(mention.after),
       WEIGHTS.neverEnds,
     ],
+    [/\byour $/i.test(words) && inFavour > 0, WEIGHTS.yours],
     [PART_OF.test(words), WEIGHTS.whole],
+    [/^ to $/i.test(words) && inFavour === 0, WEIGHTS.rangeEnd],
     [!before && words.endsWith(' -'), WEIGHTS.subtracted],
     [EARLIER_AMOUNT.occurIn(words), WEIGHTS.earlier],
   ]);

@@ -3,6 +3,7 @@ import type {Kind} from '../../items/item';
 import {weightOf} from '../cues/cueTable';
 import {SUPERSEDED} from '../cues/deadlineCues';
 import {
+  HAPPENS_ON,
   LIMIT_AFTER_DAY,
   LIMIT_AFTER_PERIOD,
   LIMIT_BEFORE_DAY,
@@ -27,6 +28,7 @@ const WEIGHTS = {
   rangeEnd: 3,
   limitAfter: 5,
   replacement: 5,
+  hinted: 3,
   usual: 2,
   casual: -1,
 };
@@ -75,12 +77,19 @@ function weigh(
   kind: Kind,
 ): Omit<Deadline, 'value' | 'isCounted'> {
   const {passage, lead} = mention;
+  // With no word for ending, what the money will do on a day may yet be its deadline.
+  const isHinted = limit === 0 && HAPPENS_ON.occurIn(mention.before);
   const sense =
-    limit > 0 && !passage.isAdvert ? senseOf(mention, kind) : NO_DEADLINE;
+    (limit > 0 || isHinted) && !passage.isAdvert
+      ? senseOf(mention, kind)
+      : NO_DEADLINE;
+  const weight = isHinted
+    ? Math.min(sense.weight + 1, WEIGHTS.hinted)
+    : limit + sense.weight;
   return {
     ...sense,
     passage,
-    weight: limit + sense.weight + weightOfPlace(passage),
+    weight: weight + weightOfPlace(passage),
     excerpt: () => excerptOf(passage.text, mention, lead),
   };
 }

@@ -4,6 +4,7 @@ import {HELD, PAYMENT_METHOD} from './moneyWords';
 export type AmountRole =
   | 'remaining'
   | 'held'
+  | 'worth'
   | 'given'
   | 'refund'
   | 'total'
@@ -55,7 +56,8 @@ const BOUND_AFTER: AmountCue = {
   reach: 0,
   words: `off, away, short, until your next, bonus(?! ${HELD}| card),
     or (?:more|less|over|above), and (?:up|over|above), one[ -]way,
-    round[ -]trip, an? (?:month|year|night), shipping, delivery, postage`,
+    round[ -]trip, an? (?:month|year|night),
+    (?:shipping|delivery|postage)(?! ${HELD})`,
 };
 
 const SHARE_AFTER: AmountCue = {
@@ -77,14 +79,15 @@ const HELD_CUES = {
         (?:new|current|closing|ending|updated|available|remaining|total|unused|correct) (?:\\w+ ){0,2}bal(?:ance)?,
         balance (?:is now|now|remaining|left|available|after \\w+ \\w+),
         available (?:now|to \\w+),
-        (?:brings?|bringing|takes?|taking) (?:\\S+ ){1,5}(?:up |down )?to`,
+        (?:brings?|bringing|takes?|taking) (?!an? )(?:\\S+ ){1,5}(?:up |down )?to,
+        your (?:\\w+ )?(?:${HELD}|balance) up to`,
     },
     {
       role: 'remaining',
       weight: 10,
       reach: 6,
       words: `bal(?:ance)?, remain\\w*, left(?: over)?, leftover, unspent,
-        residual, unused(?! ticket), avail(?:able)?, unutili[sz]ed, unredeemed,
+        residual, unused(?! ticket), avail(?:able)?(?! (?:for|at|from)\\W*$), unutili[sz]ed, unredeemed,
         (?:yet to|still|can still) (?:use|spend),
         (?:not|\\w+n't) (?:yet )?(?:used|spent|claimed), unclaimed`,
     },
@@ -93,9 +96,9 @@ const HELD_CUES = {
       weight: 10,
       reach: 2,
       words: `
-        (?:still|now|only) (?:have|has|got|holds?|worth|shows?|stands at),
-        there(?:'s| is) still, leav(?:es|ing), the (?:rest|other), down to,
-        carried forward`,
+        (?:still|now|only) (?:have|has|got|holds?|worth|shows?|stands at|totals),
+        there(?:'s| is) still, leav(?:es|ing), the (?:rest|other), (?<!marked )down to,
+        carried (?:forward|over)`,
     },
     {
       role: 'held',
@@ -124,11 +127,11 @@ const HELD_CUES = {
       words: `${HELD}, credited, gift, refund, prize`,
     },
     {
-      role: 'held',
-      weight: 5,
+      role: 'worth',
+      weight: 4,
       reach: 1,
       words:
-        'worth, valued at, loaded, good for, issued (?:one |it )?for, denomination, holds, stands at, comes to, amounts to',
+        'worth, valued at, value of, loaded, good for, issued (?:one |it )?for, denomination, holds, stands at, comes to, amounts to',
     },
     {
       role: 'cost',
@@ -205,7 +208,7 @@ const HELD_CUES = {
       role: 'cost',
       weight: -6,
       reach: 1,
-      words: `${PRICE}, bill, election,
+      words: `${PRICE}(?! ${HELD}), bill, election,
         you (?:spent|elected|set aside|put in|contributed), cash refund, in cash`,
     },
     BOUND_AFTER,
@@ -268,7 +271,8 @@ const RETURN_CUES = {
       role: 'refund',
       weight: 9,
       reach: 0,
-      words: 'back, refund, (?:will be|is|are) (?:fully )?refund\\w+',
+      words:
+        '(?:goes |comes )?back, refund, (?:will be|is|are) (?:fully )?refund\\w+',
     },
     {
       role: 'total',
@@ -298,5 +302,5 @@ export const NAMES_HOLDING = phrases(HELD);
 /** "Raised from $75 to $125" */
 export const CHANGED_TO = phrases(
   `raised, increased, bumped, topped, corrected, changed, updated, revised,
-    adjusted, reduced, balance`,
+    adjusted, reduced, (?:up|down) from, balance`,
 );

@@ -16,8 +16,8 @@ export const ACTIONS = cueTable([
     role: 'book',
     weight: 3,
     words: `(?:re)?book(?:ed)?(?! of),
-      (?:(?:re)?booking|reservation|ticketing)s?(?= (?:\\w+ ){0,2}(?:must|ha(?:s|ve) to|needs?|should|deadline|made|by|until)),
-      reserve, ticketed`,
+      (?:(?:re)?booking|reservation|ticketing)s?(?= (?:\\w+ ){0,2}(?:must|ha(?:s|ve) to|needs?|should|deadline|made|by|until|closes?)),
+      reserve, ticketed, confirm(?= your| by)`,
   },
   {
     role: 'file',
@@ -30,14 +30,14 @@ export const ACTIONS = cueTable([
     role: 'return',
     weight: 3,
     words: `return\\w*, refund\\w*, ${GIVING_BACK}, (?:come|get)(?: \\w+){0,3} back,
-      drop(?:ped)?[ -](?:\\w+ ){0,2}off, exchanges?, trial,
+      drop(?:ped)?[ -](?:\\w+ ){0,2}off, exchanges?(?! (?:it|them) (?:until|by|before)), trial,
       back (?:to|with) us`,
   },
   {
     role: 'send',
     weight: 3,
     words:
-      '(?:send|post|ship|mail|hand) (?:it|them|the|your|in), postmarked, (?:reach|arrive at|get to|be with) (?:us|our)',
+      '(?:send|post|ship|mail|hand) (?:it|them|the|your|in), ^(?:send|post|ship|mail)(?= by), postmarked, (?:reach|arrive at|get to|be with) (?:us|our)',
   },
   {
     role: 'bought',
@@ -48,7 +48,7 @@ export const ACTIONS = cueTable([
     role: 'use',
     weight: 3,
     words: `use[ds]?, usable, utili[sz]\\w+, towards?, spen[dt]\\w*,
-      redeem\\w*, redemption, appl(?:y|ied), incur\\w*, honou?r\\w*, exchanged,
+      redeem\\w*, redemption, appl(?:y|ied), incur\\w*, honou?r\\w*, exchanged?,
       activate, cash(?:ed)?(?= it| by| in| within), purchases?(?! date), buy,
       services?, expenses, enjoy, shop, accepted, works, yours,
       (?<=(?:provided|long as) you )\\w+`,
@@ -79,7 +79,7 @@ export const SUBJECTS = cueTable([
       prices?(?= valid| good| held), fares?(?= expir| valid), points, miles,
       status, tier, membership, subscription,
       (?<!(?:night|day|sleep|home) )trial, warranty, (?<!back )guarantee, cover,
-      passports?, prescription, licen[cs]e, password, link, quote, statement,
+      passports?, prescription, licen[cs]e, password, link, quot(?:e|ation), statement,
       enrol?lment, insurance, your policy, (?:benefits?|plastic|physical) card,
       card on file, (?:credit|debit|payment) card`,
   },
@@ -97,13 +97,13 @@ export const SUBJECTS = cueTable([
   },
   {role: 'payment', weight: 0, words: PAYMENT_METHOD},
   // The plastic of an FSA or a purchase; with any other kind, the money itself.
-  {role: 'payment', weight: 1, words: '(?<!use )your (?:fsa )?card'},
+  {role: 'payment', weight: 1, words: '(?<!use |swipe )your (?:fsa )?card'},
 ]);
 
 /** Before a deadline that no longer holds. */
 export const SUPERSEDED = phrases(`
     (?:was|were) (?:\\w+ )?(?:due|set|going|scheduled|meant|supposed) to,
-    would have,
+    would (?:have|normally|ordinarily|otherwise|usually),
     (?<!(?:keeps?|retains?|with|has) (?:its|the|their) )(?:original|previous|old|earlier|former) (?:\\w+[ -])?(?:expir\\w+|deadline|date),
     (?:we|e-?mail|message|letter) (?:\\w+ )?(?:said|told you|listed|showed),
     (?:originally|previously|incorrectly|mistakenly|wrongly)(?:\\W+\\w+){0,5}\\W*$,

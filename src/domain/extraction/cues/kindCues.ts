@@ -88,11 +88,11 @@ export const TOPICS = cueTable<Topic>([
     words: `${GIVING_BACK}, (?:to|can|may) (?:still )?(?:return|exchange),
       be (?!${REVERTS})returned, returnable,
       return (?:it|them|any\\w*|the|your), (?:is|are|stays|remains) refundable,
-      (?:full|for a) refund, we(?:'ll| will) (?:refund|repay|reimburse),
+      (?:full|for a) refund, (?:we'll|will) (?:refund|repay|reimburse),
       eligible for (?:a )?(?:return|refund),
       (?:day|free|accepts?|start a|make a) returns?`,
   },
-  {role: 'return_window', weight: 1, words: 'returns?'},
+  {role: 'return_window', weight: 1, words: 'return(?:s|ing)?'},
   {role: 'granted', weight: 8, words: `\\d{1,7}(?= (?:\\S+ ){0,3}${HELD}\\b)`},
   {role: 'other', weight: 5, words: 'rebates?, stipend, allowance'},
   {

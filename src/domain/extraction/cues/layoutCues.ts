@@ -13,7 +13,7 @@ export const JOINING_WORDS = capitals(`a an the your our of for to by until till
   was will`);
 
 export const COLUMN_NAMES = phrases(`number, no, id, code, pin, cvv, reference,
-  ref, value, amount, balance, total, price, original, remaining, available,
+  ref, denomination, value, amount, balance, total, price, original, remaining, left, available,
   used, spent, paid, election, elected, claims, refund, date, issued, valid\\w*,
   exp, expir\\w+, by, until, thru, through, deadline, ends?, last day, status,
   type, details, description, item, qty, account, plan, card, credit, voucher,

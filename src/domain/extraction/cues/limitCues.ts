@@ -3,7 +3,7 @@ import {HELD, REVERTS} from './moneyWords';
 
 const ENDING = `(?:expir|laps|forfeit|disappear|vanish)\\w*, exp, void,
   validity, (?:runs?|ran|running) out, goes away, ${REVERTS},
-  (?:drops?|falls?) off, times out, resets?,
+  (?:drops?|falls?) off, times out, resets?, stops? working,
   (?:be|is|are|gets?) (?:removed|withdrawn|wiped|lost|gone|deactivated),
   lose (?:it|them), deadline, cut-?off,
   (?:last|final) (?:\\w+ )?(?:day|date|chance)(?! of (?:work|employment))`;
@@ -29,7 +29,7 @@ export const LIMIT_BEFORE_DAY = cueTable([
     role: 'moved',
     weight: 6,
     reach: 1,
-    words: `(?:extend|push|mov)(?:ed|ing) (?:\\S+ ){0,9}(?:to|until|through),
+    words: `(?:extend|prolong|push|mov(?!\\w+ to))(?:ed|ing) (?:\\S+ ){0,9}(?:to|until|through),
       given you until`,
   },
   {
@@ -38,8 +38,8 @@ export const LIMIT_BEFORE_DAY = cueTable([
     reach: 5,
     words: `by, until, till?, through, thru, before,
       (?:later|latest) (?:than|on), up ?to, prior to, between now and, ends?,
-      ended, ending(?! in| \\d), closes, will close, close o[nf], shuts,
-      finishes, ceases, (?:runs?|lasts?) to, latest, due, stops? working`,
+      ended, ending(?! in| \\d), closes?, shuts,
+      finishes, ceases, (?:runs?|lasts?) to, latest, due`,
   },
   {
     role: 'limit',
@@ -65,6 +65,9 @@ export const LIMIT_BEFORE_DAY = cueTable([
       sent`,
   },
 ]);
+
+export const HAPPENS_ON = phrases(`
+  (?:will|\\w+'ll) (?!be |start|begin|open|arrive|appear|become (?:av|act|valid))(?:[a-z]+ ){1,4}on\\W*$`);
 
 export const LIMIT_AFTER_DAY = phrases(`
   ^\\W*(?:\\w+ )?(?:is|will be) (?:the|your) (?:\\w+ )?(?:last|final|deadline|cut-?off|expir\\w+),
@@ -111,11 +114,11 @@ export const LIMIT_AFTER_PERIOD = cueTable([
     words:
       'ago, before, prior, ahead, in advance, notice, warranty, guarantee (?:expires|ends|runs), of inactivity, subscription, plan',
   },
-  {role: 'limit', weight: 2, reach: 3, words: 'returns?, window'},
+  {role: 'limit', weight: 2, reach: 3, words: 'returns?, window, trial'},
   {
     role: 'limit',
     weight: 2,
     reach: 1,
-    words: 'left, remaining, grace, refund, money-back, validity, trial, to',
+    words: 'left, remaining, grace, refund, money-back, validity, to',
   },
 ]);

@@ -23,7 +23,7 @@ export const START_EVENTS = cueTable<StartEvent>([
     weight: 0,
     words: `deliver\\w*, arriv\\w+, receiv\\w+, reception,
       (?<=of |after |from )receipt, pick(?:ed)?[ -]?up, collect\\w+, signed for,
-      landed, handed, reached you, dropped off, left (?:at|on|in|with|by),
+      landed, handed, reache[ds] you, dropped off, left (?:at|on|in|with|by),
       got (?:it|to you)`,
   },
   {role: 'shipping', weight: 0, words: 'ship\\w*, d[ie]spatch\\w*'},

@@ -27,18 +27,20 @@ const AFTER = [
 ];
 const LONGEST_BEFORE = 8;
 
-// "TRY 250" is money; "try 250" and "TOP 10" are not, and nor is the "us" of "send us $5".
-const isWord = (sign: string, digits: string): boolean =>
+// "TRY 250" is money; "try 250", "TOP 10" and "ALL $250" are not, and nor is the "us" of "send us $5".
+const isWord = (sign: string, written: string, digits: string): boolean =>
   sign === 'us $' ||
   (WORDLIKE_CODES.includes(sign.toUpperCase()) &&
-    (sign !== sign.toUpperCase() || digits.length < 3));
+    (sign !== sign.toUpperCase() ||
+      digits.length < 3 ||
+      (sign !== 'COP' && /[$£€¥]/.test(written))));
 
 function readSign(text: string, shapes: RegExp[], digits: string): Sign | null {
   for (const shape of shapes) {
     const match = shape.exec(text);
     const sign = match?.[1];
     const currencies = sign && currenciesOf(sign);
-    if (currencies && !isWord(sign, digits)) {
+    if (currencies && !isWord(sign, match[0], digits)) {
       return {currencies, length: match[0].length};
     }
   }

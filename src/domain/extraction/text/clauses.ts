@@ -1,4 +1,4 @@
-const CLAUSE_BREAK = /[,;] | (?:and|but|so|because) /i;
+const CLAUSE_BREAK = /[,;] |: (?=an? |your )| (?:and|but|so|because) /i;
 
 export const firstClause = (text: string): string =>
   text.split(CLAUSE_BREAK, 1)[0] ?? '';

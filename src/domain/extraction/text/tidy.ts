@@ -30,7 +30,7 @@ const MARKUP: Rewrites = [
   [/\[(?:image|logo|cid)\b[^[\]\n]{0,100}\]/gi, ''],
   [/[<(]?https?:\/\/[^\s<>()]*[^\s<>().,][>)]?/gi, ''],
   [/[*_[\]]+/g, ''],
-  [/\.{4,}/g, ' '],
+  [/\.{4,}| \.{2,3} /g, ' '],
 ];
 
 const PUNCTUATION: Rewrites = [

@@ -8,9 +8,10 @@ const STARTS_ITEM =
 const ENTRY = /^[^:;]{2,30}(?: -|:) /;
 const PROSE = /^(?:[^ \t]+ ){5}[^\t]*$/;
 const SPLIT_VALUE = new RegExp(
-  `(?:\\b${MONTH}\\.?(?: \\d\\d?(?:st|nd|rd|th)?,?)?\\n\\d|(?:^| )\\d\\d?(?:st|nd|rd|th)?\\n${MONTH}\\b|\\d\\n(?:day|week|month|year)s\\b|^[$€£]\\n\\d)`,
+  `(?:\\b${MONTH}\\.?(?: \\d\\d?(?:st|nd|rd|th)?,?)?\\n\\d|(?:^| )\\d\\d?(?:st|nd|rd|th)?\\n${MONTH}\\b|\\w\\n(?:day|week|month|year)s\\b|(?:^[$€£]|\\b(?:of|is) [a-z]{3})\\n\\d)`,
   'i',
 );
+const ENDS_IN_PRICE = /(?<!\b(?:an?|your|the) )[$€£₹] ?[\d,.]+$/i;
 const SEAM = 16;
 
 function runsOn(line: string, next: string, hasCapitals: boolean): boolean {
@@ -26,6 +27,7 @@ function runsOn(line: string, next: string, hasCapitals: boolean): boolean {
   if (
     /[!?:]$/.test(end) ||
     STARTS_ITEM.test(next) ||
+    (ENDS_IN_PRICE.test(end) && /^[A-Z]/.test(next) && /[$€£₹]/.test(next)) ||
     (ENTRY.test(line) && ENTRY.test(next))
   ) {
     return false;

@@ -8,7 +8,7 @@ export function AddressView({url, onShown}: SiteViewProps): ReactNode {
   useEffect(() => show({url, canGoBack: false}), [url]);
   return (
     <Placard
-      icon="web"
+      icon="bank-outline"
       title="A phone shows the site here"
       body={`${url}\nChoose Open in browser to visit it.`}
     />

@@ -1,12 +1,16 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import {createIconSet} from '@react-native-vector-icons/common';
 import type {ReactNode} from 'react';
 import type {ColorRole} from '@constants/theme';
+import glyphs from '@data/glyphs.json';
 import {useTheme} from '@hooks/useTheme';
 
-export type IconName = MaterialDesignIconsIconName;
+// The font is the material-design-icons package's. Its table of 7,000 names stays out of the bundle.
+const MaterialDesignIcons = createIconSet(glyphs, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
+
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;

@@ -114,7 +114,7 @@ export const rowAction = (row, actionName) =>
 export const rows = () =>
   screen
     .queryAllByRole('button', {name: /, (Today|\S+ days?)$/})
-    .map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
+    .map(row => row.props.accessibilityLabel);
 
 export const moneyAtRisk = () =>
   within(screen.getByTestId('money-at-risk')).getByText(/./).props.children;

@@ -2,7 +2,7 @@ import {addDays, daysBetween, MINUTE_MS, type Day} from '../days';
 import type {Item} from '../items/item';
 import {toTimestamp} from '../schemas';
 import {lateDelivery, type LateDelivery} from './overdue';
-import {sharePlaces, type Claim} from './places';
+import {MAX_PENDING, sharePlaces, type Claim} from './places';
 import {
   DAYS_BEFORE,
   reminderIdOf,
@@ -35,6 +35,27 @@ export interface PlanInput {
 interface TimedClaim extends Claim {
   /** Only where its time has gone by. */
   late?: LateDelivery;
+}
+
+/** Once there are tickets enough for every place, those due over a month later can win none. */
+function contenders({
+  items,
+  settings,
+  records,
+  moment,
+}: PlanInput): readonly Item[] {
+  const aheadOf = offsetsAhead(settings, moment);
+  const first = items.findIndex(
+    item => aheadOf(daysBetween(moment.today, item.expiresOn)).length > 0,
+  );
+  const fired = records.filter(record => record.state === 'fired');
+  const last = items[Math.max(first, 0) + MAX_PENDING + fired.length];
+  const horizon = last && addDays(last.expiresOn, DAYS_BEFORE.d30);
+  const beyond = horizon
+    ? items.findIndex(item => item.expiresOn > horizon)
+    : -1;
+  // One more, so that the notice always has a reminder to come ahead of.
+  return beyond < 0 ? items : items.slice(0, beyond + 1);
 }
 
 function claimsOf({
@@ -120,7 +141,9 @@ function noticeAheadOf(
 /** Every reminder that the phone should hold now. One whose time has come is to be left alone. */
 export function planReminders(input: PlanInput): WantedReminder[] {
   const {settings, moment, wording} = input;
-  const {placed, leftOut} = sharePlaces(claimsOf(input));
+  const {placed, leftOut} = sharePlaces(
+    claimsOf({...input, items: contenders(input)}),
+  );
   const reminders = placed.map(({item, offset, late}): WantedReminder => {
     const day = reminderDay(item.expiresOn, offset);
     return {

@@ -14,7 +14,7 @@ export function Spinner({
     <ActivityIndicator
       accessible
       role="progressbar"
-      aria-label={label}
+      accessibilityLabel={label}
       color={useTheme().colors[color]}
     />
   );

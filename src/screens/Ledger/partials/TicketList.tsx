@@ -34,16 +34,14 @@ function TicketListView({
     ({id}: Item) => navigation.navigate('ItemDetail', {itemId: id}),
     [navigation],
   );
+  const act = useCallback(
+    (name: string, item: Item) =>
+      (name === 'delete' ? deleteItem : onRescue)(item),
+    [deleteItem, onRescue],
+  );
   const renderRow = useCallback<ListRenderItem<Item>>(
-    ({item}) => (
-      <TicketRow
-        item={item}
-        onOpen={openItem}
-        onRescue={onRescue}
-        onDelete={deleteItem}
-      />
-    ),
-    [openItem, onRescue, deleteItem],
+    ({item}) => <TicketRow item={item} onOpen={openItem} onAction={act} />,
+    [openItem, act],
   );
 
   return (
@@ -53,7 +51,7 @@ function TicketListView({
       renderItem={renderRow}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={isSearching ? 1.5 : 3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.list, pageStyles.aboveTabBar]}
       ListHeaderComponent={

@@ -51,8 +51,7 @@ const writeOver = (
 export const writeValue = (key: string, value: unknown): Promise<void> =>
   AsyncStorage.setItem(key, JSON.stringify(value));
 
-export const removeKey = (key: string): Promise<void> =>
-  AsyncStorage.removeItem(key);
+const removeKey = (key: string): Promise<void> => AsyncStorage.removeItem(key);
 
 export const writeItems = (
   items: readonly Item[],

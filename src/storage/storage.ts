@@ -162,7 +162,7 @@ export function createStorage(): Storage {
         ),
         ...(pending ? [() => finishPending(pending)] : []),
       ]);
-      hasFormat = format !== undefined;
+      hasFormat = format === FORMAT_VERSION;
       isLoaded = true;
       return succeed(snapshot);
     },

@@ -15,6 +15,7 @@ const reversingKeys = (_, value) =>
 test.each([
   ['a byte-order mark', `\ufeff${clean}`],
   ['CRLF and empty lines', `\r\n${clean.replaceAll('\n', '\r\n\r\n')}`],
+  ['times in another zone', clean.replace(/T13(:[\d:.]+)Z/g, ' 08$1-05:00')],
   ['no indentation', JSON.stringify(file)],
   ['tabs and another key order', JSON.stringify(file, reversingKeys, '\t')],
 ])('a backup saved with %s reads the same', (_, text) => {

@@ -15,13 +15,7 @@ import {skim} from './text/skim';
 import {tidy} from './text/tidy';
 import type {Extraction, ExtractionContext} from './types';
 
-export type {
-  Candidate,
-  Extraction,
-  ExtractionContext,
-  Finding,
-  FoundDay,
-} from './types';
+export type {Extraction, FoundDay} from './types';
 
 export const MAX_EMAIL_LENGTH = 200_000;
 

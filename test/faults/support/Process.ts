@@ -5,7 +5,7 @@ import {TestPhone} from '../../support/TestPhone';
 import type {Disk} from './disks';
 import {Killed} from './Flash';
 
-export const NOW = '2027-03-01T08:00:00.000Z';
+const NOW = '2027-03-01T08:00:00.000Z';
 
 const never = () => new Promise(() => {});
 

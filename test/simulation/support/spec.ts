@@ -2,7 +2,7 @@ import {DAY, HOUR} from './time';
 
 // The reminder rules, written from the requirements. Nothing here comes from src/.
 
-export const DAYS_AHEAD = {d30: 30, d7: 7, d1: 1, d0: 0};
+const DAYS_AHEAD = {d30: 30, d7: 7, d1: 1, d0: 0};
 export const SLOTS = Object.keys(DAYS_AHEAD);
 
 export interface Ticket {

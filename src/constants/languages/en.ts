@@ -273,6 +273,7 @@ export const en = {
       'That date is not ahead of today, so the form will ask you for one.',
     countedFromToday:
       'The email gives no start date, so this is counted from today.',
+    readsTwoWays: 'That date can be read two ways. Tap it to see both.',
     inThisEmail: 'In this email',
     otherDate: 'Choose another date',
   },

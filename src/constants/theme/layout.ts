@@ -17,6 +17,7 @@ export const layout = StyleSheet.create({
     columnGap: 12,
   },
   wrap: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  half: {flexGrow: 1, minWidth: '48%'},
   stack: {gap: 12},
   tight: {gap: 6},
   centre: {alignItems: 'center', justifyContent: 'center'},

@@ -19,6 +19,8 @@ export interface FoundDay {
   day: Day;
   /** The text gives a length of time but no start. */
   countedFromToday: boolean;
+  /** Its other reading is a candidate too. */
+  readsTwoWays?: boolean;
 }
 
 export interface Finding<Value> {

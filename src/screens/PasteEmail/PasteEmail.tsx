@@ -60,14 +60,14 @@ export function PasteEmail(): ReactNode {
           icon="content-paste"
           label={strings.paste.paste}
           onPress={paste}
-          style={styles.half}
+          style={layout.half}
         />
         <Button
           look="outline"
           icon="text-search"
           label={strings.paste.extract}
           onPress={read}
-          style={styles.half}
+          style={layout.half}
         />
       </View>
       {reading && <FoundChips {...reading} onChange={changePicks} />}
@@ -94,5 +94,4 @@ export function PasteEmail(): ReactNode {
 
 const styles = StyleSheet.create({
   promise: {flexDirection: 'row', gap: 6},
-  half: {flexGrow: 1, minWidth: '48%'},
 });

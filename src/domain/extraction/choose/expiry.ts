@@ -149,7 +149,11 @@ export function chooseExpiry(
     ranked.filter(each => !(neverEnds && isBesideRival(each))),
     money,
   );
-  const chosen = chooseAmong(sure, money, today);
+  const best = chooseAmong(sure, money, today);
+  const chosen =
+    best?.otherReading && best.otherReading >= today
+      ? {...best, value: {...best.value, readsTwoWays: true}}
+      : best;
   return {
     chosen: chosen?.value ?? null,
     candidates: toCandidates(

@@ -1,4 +1,4 @@
-import {isDay, type Day} from '../../days';
+import {addDays, isDay, type Day} from '../../days';
 import type {Kind} from '../../items/item';
 import {weightOf} from '../cues/cueTable';
 import {SUPERSEDED} from '../cues/deadlineCues';
@@ -35,6 +35,9 @@ const WEIGHTS = {
 const NO_DEADLINE: Sense = {weight: -2, isTravelBy: false, isDuty: false};
 
 const USUAL_FSA_DEADLINE = /-(?:12-31|03-15)$/;
+const BEFORE = /(?<!or )(?:before|prior to) $/i;
+const FIRST_MINUTE =
+  /12:0[01] ?a\.?m\b[\w. ]{0,5} on \||\|,? (?:at )?12:0[01] ?a\.?m\b/i;
 // The first day of a range may come with its hour.
 const RANGE_LINK =
   /^(?:,? (?:at )?\d\d?:\d\d[a-z. ]{0,9})? ?(?:-|~|to|through|thru|until) ?$/i;
@@ -94,12 +97,24 @@ function weigh(
   };
 }
 
+/** "Before May 1" may or may not allow May 1, and 12:00 AM on that day does not. */
+function readingsOf({value, before, after}: Mention<ReadDate>): ReadDate {
+  const dayBefore = addDays(value.day, -1);
+  if (value.otherReading) {
+    return value;
+  }
+  if (FIRST_MINUTE.test(`${before}|${after}`)) {
+    return {...value, day: dayBefore, otherReading: value.day};
+  }
+  return BEFORE.test(before) ? {...value, otherReading: dayBefore} : value;
+}
+
 function statedDeadlines(
   {dates, sentOn}: MessageDates,
   kind: Kind,
 ): Deadline[] {
   return dates.flatMap(date => {
-    const {day, otherReading, isCasual} = date.value;
+    const {day, otherReading, isCasual} = readingsOf(date);
     const weighed = weigh(date, limitOfDate(date, kind), kind);
     return isCasual && weighed.weight <= 0
       ? []

@@ -35,6 +35,9 @@ export function FoundChips(props: FoundChipProps): ReactNode {
       {expiry && expiry.day < today && (
         <Announcement color="urgent" text={strings.paste.notAhead} />
       )}
+      {expiry?.readsTwoWays && (
+        <Announcement color="urgent" text={strings.paste.readsTwoWays} />
+      )}
       {expiry?.countedFromToday && (
         <Announcement color="urgent" text={strings.paste.countedFromToday} />
       )}

@@ -84,7 +84,7 @@ export function DateChip({
   const offers = extraction.expiry.candidates.map(({value, excerpt}) => ({
     title: `${value.day} · ${format.day(value.day, 'full')}`,
     excerpt,
-    onChoose: () => onChange({expiry: value}),
+    onChoose: () => onChange({expiry: {...value, readsTwoWays: false}}),
   }));
   return (
     <>
@@ -92,7 +92,7 @@ export function DateChip({
         name={strings.form.expiresOn}
         icon="calendar-blank-outline"
         text={day || strings.paste.noDate}
-        isDoubtful={!isAhead}
+        isDoubtful={!isAhead || picks.expiry?.readsTwoWays}
         offers={[
           ...offers,
           {title: strings.paste.otherDate, onChoose: picker.open},

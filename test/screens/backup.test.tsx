@@ -111,6 +111,20 @@ test('a part whose rescue was undone after the export does not count twice', asy
   expect(shows('There is nothing new in this backup.')).toBe(true);
 });
 
+test('a ticket that was partly used and deleted after the export comes back as its rest', async () => {
+  const item = ticket();
+  await launchWith([item]);
+  await rowAction('Gift card', 'rescue');
+  await type({'Amount used': '40'});
+  await tap(/^Confirm and keep/, 'Done');
+  await rowAction('Gift card', 'delete');
+
+  await chooseBackup(backupOf([item]));
+  await tap('Import');
+  await goTo('Ledger');
+  expect(moneyAtRisk()).toBe('$10');
+});
+
 test('a backup grants no Plus: past the limit the Paywall comes first, with nothing half done', async () => {
   const {settings} = JSON.parse(backupOf([]));
   await launchWith([ticket()]);

@@ -95,6 +95,27 @@ test('a date that is not ahead shows on its chip and stays out of the form', asy
   expect(hasControl('Expiry date, Choose a date')).toBe(true);
 });
 
+test.each([
+  ['is valid until 10/04/2027', '2027-10-04', '2027-04-10'],
+  ['is valid thru 05/31', '2031-05-31', '2027-05-31'],
+  ['must be used before May 1, 2027', '2027-05-01', '2027-04-30'],
+  ['expires at 12:00 AM on May 1, 2027', '2027-04-30', '2027-05-01'],
+])(
+  '"%s" is said to read two ways, until the holder chooses',
+  async (words, first, other) => {
+    await extractFrom(`Your $20 store credit ${words}.`);
+    expect(shows(/read two ways/)).toBe(true);
+    await tap(`Expiry date, ${first}`, new RegExp(`^${other}`));
+    expect(shows(/read two ways/)).toBe(false);
+  },
+);
+
+test('a window added to a pasted return asks for the purchase date', async () => {
+  await extractFrom('Your order total is $80. Return by April 20, 2027.');
+  await tap('Use these details', '14 days', 'Save');
+  expect(shows(/^Choose the purchase date/)).toBe(true);
+});
+
 test('a date counted from today says so', async () => {
   await extractFrom('Your $20 store credit expires in 30 days.');
   expect(hasControl('Expiry date, 2027-03-31')).toBe(true);

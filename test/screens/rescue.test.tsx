@@ -110,6 +110,15 @@ describe('undo', () => {
     },
   );
 
+  test('of an earlier part keeps a date that was corrected since', async () => {
+    await launchWith([ticket()]);
+    await enterUsed('30');
+    await tap(KEEP, 'Done', 'Gift card', 'Edit', '30 days', 'Save');
+    await tap('Mark Rescued', 'Confirm', 'Done', 'Rescued $50');
+    await tap('Gift card, $30', 'Undo rescue', 'Undo rescue', 'Back');
+    expect(rows()).toEqual(['Gift card, $30, 30 days']);
+  });
+
   test('of an old rescue whose date has gone by brings no ticket back', async () => {
     await launchWith([rescuedTicket({inDays: -1})]);
     await tap('Rescued $40', 'Gift card', 'Undo rescue');

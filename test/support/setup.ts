@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import {disk} from './disk';
 import {region} from './region';
 
+let mockIdsGiven = 0;
+
 fc.configureGlobal({seed: 20270301});
 
 jest.mock(
@@ -18,6 +20,11 @@ jest.mock(
 );
 jest.mock('react-native-view-shot', () => ({
   captureRef: jest.fn(async () => 'cGljdHVyZQ=='),
+}));
+// Ids settle ties, so random ones would keep a seed from repeating its run.
+jest.mock('uuid', () => ({
+  v4: () =>
+    `ffffffff-0000-4000-8000-${String(++mockIdsGiven).padStart(12, '0')}`,
 }));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./Modal'));
 

@@ -75,7 +75,8 @@ export function datesOf({
         })
       : fail({windowDays: 'windowOutOfRange'});
   }
-  if (isDay(expiresOn)) {
+  // A window that is filled in must not be passed over for a date set earlier.
+  if (isDay(expiresOn) && !(isReturn && windowDays.trim())) {
     return succeed({expiresOn, purchaseDate: undefined, windowDays: undefined});
   }
   return fail(

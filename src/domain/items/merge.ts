@@ -1,6 +1,7 @@
 import type {Day} from '../days';
 import {compareText} from '../text';
 import {
+  isRescued,
   originOf,
   withStatusOn,
   type Item,
@@ -21,6 +22,18 @@ function lastEdits(items: Iterable<Item>): Map<string, string> {
     }
   }
   return edits;
+}
+
+/** By ticket, the money in those of our parts that the backup knows nothing of. */
+function usedSinceBackup(parts: readonly Item[]): Map<string, number> {
+  const used = new Map<string, number>();
+  for (const part of parts) {
+    used.set(
+      originOf(part),
+      (used.get(originOf(part)) ?? 0) + part.amountMinor,
+    );
+  }
+  return used;
 }
 
 /**
@@ -47,14 +60,22 @@ export function mergeItems(
       ? held?.updatedAt !== item.updatedAt
       : !held && !item.splitFrom;
   };
-  const put = incoming.filter(isNews).map(item => withStatusOn(item, today));
-
   const incomingIds = new Set(incoming.map(item => item.id));
-  const remove = [...own.values()]
-    .filter(
-      item => item.splitFrom && lead(item) > 0 && !incomingIds.has(item.id),
-    )
-    .map(item => item.id);
+  const onlyOurs = [...own.values()].filter(
+    item => item.splitFrom && !incomingIds.has(item.id),
+  );
+  const remove = onlyOurs.filter(part => lead(part) > 0).map(part => part.id);
+
+  // A ticket that was partly used and then deleted comes back as what was left of it.
+  const used = usedSinceBackup(onlyOurs.filter(part => lead(part) < 0));
+  const lessUsed = (item: Item): Item =>
+    used.has(item.id) && !isRescued(item)
+      ? {...item, amountMinor: item.amountMinor - (used.get(item.id) ?? 0)}
+      : item;
+  const put = incoming
+    .filter(isNews)
+    .map(item => withStatusOn(lessUsed(item), today))
+    .filter(item => item.amountMinor > 0);
 
   const counts = {active: 0, rescued: 0, updated: 0, undone: remove.length};
   for (const {id, status} of put) {

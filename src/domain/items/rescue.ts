@@ -99,17 +99,33 @@ export function undoRescue(
   today: Day,
   now: number,
 ): ItemChange & {put: [Item]} {
-  const rest = [...items.values()].find(
+  const family = [...items.values()].filter(
     item =>
       originOf(item) === originOf(rescued) &&
+      item.currency === rescued.currency,
+  );
+  const rest = family.find(
+    item =>
       isActive(item, today) &&
-      item.currency === rescued.currency &&
       item.amountMinor + rescued.amountMinor <= maxAmountMinor(item.currency),
   );
   if (!rest) {
-    const reopened = edited(
+    // The date may have been corrected since this part was used.
+    const latest = family.reduce(
+      (newest, item) => (item.updatedAt > newest.updatedAt ? item : newest),
       rescued,
-      {status: 'active', rescuedAmountMinor: undefined, rescuedAt: undefined},
+    );
+    const {id, splitFrom, amountMinor} = rescued;
+    const reopened = edited(
+      latest,
+      {
+        id,
+        splitFrom,
+        amountMinor,
+        status: 'active',
+        rescuedAmountMinor: undefined,
+        rescuedAt: undefined,
+      },
       now,
     );
     return {put: [withStatusOn(reopened, today)], remove: []};

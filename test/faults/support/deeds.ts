@@ -100,6 +100,9 @@ const DEEDS = {
     }
     // The two become one, under the id that it all began with where they hold it.
     const [kept, absorbed] = ticket.splitFrom ? [rest, ticket] : [ticket, rest];
+    const [latest] = Object.values(held.tickets)
+      .filter(each => originOf(each) === originOf(ticket))
+      .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
     const changes = rest
       ? {
           [absorbed.id]: undefined,
@@ -108,7 +111,13 @@ const DEEDS = {
             amountMinor: rest.amountMinor + ticket.amountMinor,
           },
         }
-      : {[ticket.id]: {...ticket, status: 'active'}};
+      : {
+          [ticket.id]: {
+            ...latest,
+            amountMinor: ticket.amountMinor,
+            status: 'active',
+          },
+        };
     return {
       after: withTickets(held, changes),
       run: ({actions}) => actions.undoRescue(ticket.id, {onTheSpot: false}),

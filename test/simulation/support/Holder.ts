@@ -19,6 +19,9 @@ const draftOf = ({kind, title, cents, lastDay}: Ticket) => ({
 /** Does each thing twice: in the wallet that the oracle reads, and through the store's actions. */
 export class Holder {
   private ticketsAdded = 0;
+  private origins = new Map<string, string>();
+  /** Tickets and rescues alike, the last edited last. */
+  private byLastEdit = new Map<string, Ticket>();
 
   constructor(private world: World) {}
 
@@ -63,17 +66,33 @@ export class Holder {
     const rescueId = await this.world.act(({actions, state}) =>
       actions.rescueItem(state.getState().items.get(id), {usedMinor, keepRest}),
     );
-    return () => {
-      const rest = isSplit && this.world.wallet.tickets.get(id);
-      const restored =
-        rest && rest.lastDay >= this.world.phone.today
-          ? {...rest, cents: rest.cents + usedMinor}
-          : {...ticket, id: rescueId, cents: isSplit ? usedMinor : cents};
-      this.record('undo rescue', restored.id, restored);
-      return this.world.act(({actions}) =>
-        actions.undoRescue(rescueId, {onTheSpot: false}),
-      );
-    };
+    const used = {...ticket, id: rescueId, cents: isSplit ? usedMinor : cents};
+    this.origins.set(rescueId, this.originOf(ticket));
+    this.remember(used);
+    return () => this.undoRescue(used);
+  }
+
+  private undoRescue(used: Ticket) {
+    const {wallet, phone} = this.world;
+    const family = [...this.byLastEdit.values()].filter(
+      each => this.originOf(each) === this.originOf(used),
+    );
+    const rest = family.find(
+      ({id, lastDay}) => wallet.tickets.has(id) && lastDay >= phone.today,
+    );
+    const isPart = used.id !== this.originOf(used);
+    const [kept, absorbed] = rest && isPart ? [rest, used] : [used, rest];
+    if (absorbed) {
+      this.record('absorb', absorbed.id, null);
+    }
+    this.record('undo rescue', kept.id, {
+      ...(rest ?? family.at(-1)),
+      id: kept.id,
+      cents: used.cents + (rest?.cents ?? 0),
+    });
+    return this.world.act(({actions}) =>
+      actions.undoRescue(used.id, {onTheSpot: false}),
+    );
   }
 
   setTime(sinceMidnight: number) {
@@ -99,14 +118,25 @@ export class Holder {
     );
   }
 
+  private originOf({id}: Ticket) {
+    return this.origins.get(id) ?? id;
+  }
+
+  private remember(ticket: Ticket) {
+    this.byLastEdit.delete(ticket.id);
+    this.byLastEdit.set(ticket.id, ticket);
+  }
+
   private record(what: string, id: string, ticket: Ticket | null) {
     const {tickets} = this.world.wallet;
     if (ticket) {
       this.world.note(what, [id, ticket.cents, dayText(ticket.lastDay)]);
       tickets.set(id, ticket);
+      this.remember(ticket);
     } else {
       this.world.note(what, id);
       tickets.delete(id);
+      this.byLastEdit.delete(id);
     }
   }
 }

@@ -10,7 +10,7 @@ export const cutToLength = (text: string, limit: number): string =>
 
 /** Keeps an Arabic or Hebrew date or amount from reordering the English around it. */
 export const isolated = (text: string): string =>
-  /[\u0590-\u08ff\u200f]/.test(text) ? `\u2068${text}\u2069` : text;
+  /[\u0590-\u08ff\u200f]/.test(text) ? `\u200e\u2068${text}\u2069` : text;
 
 /** Lets a long amount wrap after its currency, and not inside its digits. */
 export const breakable = (amount: string): string =>

@@ -106,7 +106,10 @@ function Site({
         event.preventDefault();
         fail();
       }}
-      onHttpError={fail}
+      // A sign-in page, a bot check or a form's complaints can come with a 4xx, and must stay up.
+      onHttpError={({nativeEvent: {statusCode}}) =>
+        (statusCode === 404 || statusCode >= 500) && fail()
+      }
       onRenderProcessGone={fail}
       onContentProcessDidTerminate={fail}
     />

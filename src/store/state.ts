@@ -33,7 +33,8 @@ export interface AppState extends HolderState, Region {
 }
 
 export const readRegion = (): Region => ({
-  locale: getLocales()[0]?.languageTag ?? 'en-US',
+  // react-native-localize calls Latin America "UN", which Intl would format as Spain.
+  locale: getLocales()[0]?.languageTag.replace(/-UN$/, '-419') ?? 'en-US',
   deviceCurrency: getCurrencies().find(isCurrency) ?? 'USD',
 });
 

@@ -60,6 +60,22 @@ test('a row left swiped open closes when another ticket takes its place', async 
   await expect(holder.control('Gift card', 'heading')).toBeVisible();
 });
 
+test('one row is open at a time, and a tap closes it', async ({
+  holder,
+  page,
+}) => {
+  const deleteButtons = page.getByRole('button', {name: 'Delete'});
+  await holder.open({items: samples.slice(0, 2)});
+  await holder.swipe('Running shoes');
+  await holder.swipe('Gift card');
+  await holder.control('Delete').hover();
+  await expect(deleteButtons).toHaveCount(1);
+
+  const {x, y} = await deleteButtons.boundingBox();
+  await page.mouse.click(x - 200, y + 30);
+  await expect(deleteButtons).toHaveCount(0);
+});
+
 test('a long ledger mounts only the rows near the screen, and reaches later ones', async ({
   holder,
   page,
@@ -77,6 +93,10 @@ test('a long ledger mounts only the rows near the screen, and reaches later ones
   }).toPass({intervals: [0]});
 
   expect((await rowNames(page)).length).toBeLessThan(50);
+
+  await holder.tap('Search');
+  await holder.type({Search: 'card'});
+  await expect(holder.control('Card 0')).toBeInViewport();
 });
 
 test('with a keyboard taking half the screen, each field and Save stay in sight', async ({

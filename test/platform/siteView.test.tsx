@@ -117,7 +117,7 @@ describe.each(SYSTEMS)('on %s', system => {
     'onContentProcessDidTerminate',
   ])('stays failed after %s until another page is asked for', event => {
     const {told} = open(system);
-    send(event);
+    send(event, {statusCode: 500});
     send('onLoadStart');
     send('onLoadProgress', {progress: 0.5});
     send('onLoad');
@@ -127,10 +127,18 @@ describe.each(SYSTEMS)('on %s', system => {
     expect(told).toEqual(['failed', {url: OTHER, canGoBack: true}]);
   });
 
+  it('shows a bot check that comes as a 403', () => {
+    const {told} = open(system);
+    send('onHttpError', {statusCode: 403});
+    send('onLoad');
+
+    expect(told).toEqual([{url: HOME, canGoBack: false}]);
+  });
+
   it('goes back from a failed page', () => {
     const {told, ref} = open(system);
     mockWebView.goBack.mockImplementationOnce(() => send('onLoad'));
-    send('onHttpError', {url: OTHER});
+    send('onHttpError', {url: OTHER, statusCode: 404});
     ref.current.goBack();
 
     expect(told).toEqual(['failed', {url: HOME, canGoBack: false}]);

@@ -17,6 +17,7 @@ import {
   wait,
 } from '../support/app';
 import {disk} from '../support/disk';
+import {region} from '../support/region';
 import {RATES} from '../support/TestPhone';
 import {ticket, tickets} from '../support/tickets';
 
@@ -133,6 +134,12 @@ describe('conversion', () => {
   });
 });
 
+test("Latin America's numbers are not written as Spain's", async () => {
+  region.locale = 'es-UN';
+  await launchWith([ticket({amountMinor: 1234550})]);
+  expect(rows()[0]).toContain('12,345.50');
+});
+
 describe('search', () => {
   beforeEach(async () => {
     await launchWith([
@@ -175,6 +182,16 @@ describe('deleting from a row', () => {
     await tap('Undo');
     expect(disk.items()).toEqual(items);
     expect(phone.tray.pending()).toHaveLength(16);
+  });
+
+  test('keeps each Undo through later deletes and saves', async () => {
+    await launchWith(tickets(2));
+    await rowAction('Ticket 1', 'delete');
+    await rowAction('Ticket 2', 'delete');
+    await addGiftCard('5', '2027-03-11');
+    expect(screen.getAllByRole('button', {name: 'Undo'})).toHaveLength(2);
+    await wait(10_000);
+    expect(hasControl('Undo')).toBe(false);
   });
 
   test('offers Undo again when it could not be saved', async () => {

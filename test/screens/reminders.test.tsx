@@ -249,6 +249,16 @@ describe('a tap', () => {
     expect(field('Title')).toHaveDisplayValue('Half typed');
   });
 
+  test("on another ticket does not inherit the first one's Delete", async () => {
+    await launchWith(tickets(2));
+    const [first, second] = [await deliverFirst(), await deliverFirst()];
+    await tap('Add ticket');
+    await meanwhile(() => phone.tray.tap(first));
+    await tap('Delete');
+    await meanwhile(() => phone.tray.tap(second));
+    expect(shows('Delete this ticket?')).toBe(false);
+  });
+
   test('that leads to a rescue outdates a rescue sheet left open', async () => {
     await launchWith([ticket()]);
     const id = await deliverFirst();

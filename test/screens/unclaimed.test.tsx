@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {Linking} from 'react-native';
+import {BackHandler, Linking, Platform} from 'react-native';
 import {
   control,
   goTo,
@@ -57,6 +57,19 @@ test('the browser names the host that is really on show, and can go back or hand
   expect(goBackInSite).toHaveBeenCalledTimes(1);
   expect(Linking.openURL).toHaveBeenLastCalledWith(url);
   expect(shows('Searching and claiming are free')).toBe(true);
+});
+
+test("Android's Back goes back a page before it leaves the site", async () => {
+  await openIndiana();
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await siteTells('shown', {url: 'https://in.gov/claim', canGoBack: true});
+  android.restore();
+
+  const [, pressBack] = listen.mock.lastCall;
+  goBackInSite.mockClear();
+  expect(pressBack()).toBe(true);
+  expect(goBackInSite).toHaveBeenCalledTimes(1);
 });
 
 test('a page that fails can be retried, and a blocked link is explained', async () => {

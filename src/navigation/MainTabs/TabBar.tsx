@@ -28,7 +28,8 @@ export function TabBar({
             paddingBottom: Math.max(insets.bottom, 14),
           },
         ]}>
-        {(state.routeNames as (keyof TabRoutes)[]).map((name, index) => {
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
           const isCurrent = index === state.index;
           const ink = isCurrent ? 'accent' : 'mutedOnBrand';
           return (
@@ -37,7 +38,14 @@ export function TabBar({
               role="tab"
               aria-selected={isCurrent}
               label={strings.tabs[name]}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                navigation.emit({
+                  type: 'tabPress',
+                  target: route.key,
+                  canPreventDefault: true,
+                });
+                navigation.navigate(name);
+              }}
               style={[
                 layout.centre,
                 styles.tab,

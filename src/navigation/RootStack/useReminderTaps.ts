@@ -12,6 +12,7 @@ import type {RootRoutes} from './routes';
 const KEPT_OPEN: string[] = [
   'Add',
   'EditItem',
+  'Site',
   'Onboarding',
 ] satisfies (keyof RootRoutes)[];
 

@@ -58,13 +58,13 @@ export function Celebration({
                   look="plain"
                   label={strings.rescue.undo}
                   onPress={params.isNew ? undo : () => undoSheet.open(true)}
-                  style={layout.grow}
+                  style={layout.half}
                 />
                 <Button
                   look="plain"
                   label={strings.common.done}
                   onPress={navigation.goBack}
-                  style={layout.grow}
+                  style={layout.half}
                 />
               </View>
             </>

@@ -16,16 +16,19 @@ import {ItemFacts} from './partials/ItemFacts';
 import {ReminderList} from './partials/ReminderList';
 import {TicketFace} from './partials/TicketFace';
 
+/** A tapped reminder can put another ticket on this screen, and no open sheet may carry over to it. */
 export function ItemDetail({
-  route,
+  route: {params},
 }: StaticScreenProps<{itemId: string}>): ReactNode {
+  return <DetailOf key={params.itemId} itemId={params.itemId} />;
+}
+
+function DetailOf({itemId}: {itemId: string}): ReactNode {
   const navigation = useAppNavigation();
   const deleteItem = useDeleteItem();
   const rescueSheet = useSheet<Item>();
   const deleteSheet = useSheet();
-  const activeItem = useAppState(state =>
-    selectActiveItem(state, route.params.itemId),
-  );
+  const activeItem = useAppState(state => selectActiveItem(state, itemId));
   const item = useLastKnown(activeItem);
 
   // Deleted, or closed at midnight. A rescue goes on to its card instead.
@@ -39,7 +42,6 @@ export function ItemDetail({
   return (
     item && (
       <Page
-        key={item.id}
         body="reading"
         leave="back"
         title={item.title}

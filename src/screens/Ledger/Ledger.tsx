@@ -14,7 +14,7 @@ import {useLedger} from './useLedger';
 export function Ledger(): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
-  const {rows, isEmpty, query, setQuery} = useLedger();
+  const {rows, isEmpty, sought, query, setQuery} = useLedger();
   const rescueSheet = useSheet<Item>();
   const isSearching = query !== null;
 
@@ -48,6 +48,7 @@ export function Ledger(): ReactNode {
       )}
       <TicketList
         rows={rows}
+        sought={sought}
         isSearching={isSearching}
         isEmpty={isEmpty}
         onRescue={rescueSheet.open}

@@ -1,12 +1,14 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import type {Item} from '@domain/items/item';
 import {searchItems} from '@domain/items/search';
+import {useAndroidBack} from '@hooks/useAndroidBack';
 import {selectLedger} from '@store/selectors';
 import {useAppState} from '@store/useStore';
 
 interface LedgerView {
   rows: readonly Item[];
   isEmpty: boolean;
+  sought: string;
   /** Null while the search field is closed. */
   query: string | null;
   setQuery(query: string | null): void;
@@ -24,7 +26,9 @@ export function useLedger(): LedgerView {
     }
   }
 
+  useAndroidBack(query !== null, () => setQuery(null));
+
   const sought = useDeferredValue(query ?? '');
   const rows = useMemo(() => searchItems(items, sought), [items, sought]);
-  return {rows, isEmpty: items.length === 0, query, setQuery};
+  return {rows, isEmpty: items.length === 0, sought, query, setQuery};
 }

@@ -4,6 +4,7 @@ import {Button, Card, Mark, Text} from '@components/atoms';
 import {Page, Themed} from '@components/templates';
 import {strings} from '@constants/languages';
 import {LARGE_TYPE_GROWTH, NAVY_THEME} from '@constants/theme';
+import {useAndroidBack} from '@hooks/useAndroidBack';
 import {useTask} from '@hooks/useTask';
 import {useActions} from '@store/useStore';
 import {useChangeSettings} from '../shared/useChangeSettings';
@@ -25,6 +26,7 @@ export function Onboarding(): ReactNode {
   const changeSettings = useChangeSettings();
   const [step, setStep] = useState(0);
   const {words, Picture} = PANELS[step] ?? PANELS[0];
+  useAndroidBack(step > 0, () => setStep(step - 1));
 
   const [finish] = useTask(async (shouldAsk: boolean) => {
     if (shouldAsk) {

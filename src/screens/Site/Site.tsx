@@ -14,6 +14,7 @@ import {Page} from '@components/templates';
 import {strings} from '@constants/languages';
 import {layout, TOUCH_TARGET} from '@constants/theme';
 import {secureHostOf} from '@domain/sites';
+import {useAndroidBack} from '@hooks/useAndroidBack';
 import {useShowToast} from '@hooks/useToast';
 import {useServices} from '@services/services';
 import type {SiteViewHandle} from '@services/views';
@@ -29,6 +30,10 @@ export function Site({route}: StaticScreenProps<{url: string}>): ReactNode {
   const [status, setStatus] = useState<'loading' | 'shown' | 'failed'>(
     'loading',
   );
+
+  const canGoBack = page.canGoBack && status !== 'failed';
+  const goBack = (): void => view.current?.goBack();
+  useAndroidBack(canGoBack, goBack);
 
   const openInBrowser = (): Promise<void> =>
     Linking.openURL(page.url).catch(() =>
@@ -48,8 +53,8 @@ export function Site({route}: StaticScreenProps<{url: string}>): ReactNode {
           <IconButton
             icon="arrow-left"
             label={strings.common.back}
-            disabled={!page.canGoBack || status === 'failed'}
-            onPress={() => view.current?.goBack()}
+            disabled={!canGoBack}
+            onPress={goBack}
           />
           <TextButton
             label={strings.site.openInBrowser}

@@ -47,7 +47,7 @@ export function Page({
   const {top, bottom, left, right} = useSafeAreaInsets();
   const navigation = useNavigation();
   const safeArea = {
-    paddingTop: top,
+    paddingTop: Math.max(top, 12),
     paddingBottom: isTab ? 0 : bottom,
     paddingLeft: left,
     paddingRight: right,

@@ -1,4 +1,5 @@
-import {memo, useCallback, type ReactNode} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {memo, useCallback, useEffect, useRef, type ReactNode} from 'react';
 import {FlatList, StyleSheet, View, type ListRenderItem} from 'react-native';
 import {Placard} from '@components/molecules';
 import {pageStyles} from '@components/templates';
@@ -10,12 +11,14 @@ import {useDeleteItem} from '../../shared/useDeleteItem';
 import {EmptyLedger} from './EmptyLedger';
 import {LedgerBanners} from './LedgerBanners';
 import {MoneyAtRisk} from './MoneyAtRisk';
-import {TicketRow} from './TicketRow';
+import {TicketRow, type Closable} from './TicketRow';
 
 interface TicketListProps {
   rows: readonly Item[];
   isEmpty: boolean;
   isSearching: boolean;
+  /** The search that `rows` answer. */
+  sought: string;
   onRescue(item: Item): void;
 }
 
@@ -26,10 +29,26 @@ function TicketListView({
   rows,
   isEmpty,
   isSearching,
+  sought,
   onRescue,
 }: TicketListProps): ReactNode {
   const navigation = useAppNavigation();
   const deleteItem = useDeleteItem();
+  const list = useRef<FlatList<Item>>(null);
+  useScrollToTop(list);
+  useEffect(
+    () => list.current?.scrollToOffset({offset: 0, animated: false}),
+    [sought],
+  );
+
+  const openRow = useRef<Closable>(null);
+  const closeOthers = useCallback((row: Closable) => {
+    if (openRow.current !== row) {
+      openRow.current?.current?.close();
+      openRow.current = row;
+    }
+  }, []);
+
   const openItem = useCallback(
     ({id}: Item) => navigation.navigate('ItemDetail', {itemId: id}),
     [navigation],
@@ -40,12 +59,20 @@ function TicketListView({
     [deleteItem, onRescue],
   );
   const renderRow = useCallback<ListRenderItem<Item>>(
-    ({item}) => <TicketRow item={item} onOpen={openItem} onAction={act} />,
-    [openItem, act],
+    ({item}) => (
+      <TicketRow
+        item={item}
+        onOpen={openItem}
+        onAction={act}
+        onSwipe={closeOthers}
+      />
+    ),
+    [openItem, act, closeOthers],
   );
 
   return (
     <FlatList
+      ref={list}
       data={rows}
       keyExtractor={byPosition}
       renderItem={renderRow}

@@ -1,5 +1,6 @@
 import {
   memo,
+  useEffect,
   useLayoutEffect,
   useRef,
   useState,
@@ -14,8 +15,10 @@ import {RowActions} from './RowActions';
 import {RowContext, type RowFacts} from './rowContext';
 import {RowFace} from './RowFace';
 
+export type Closable = RefObject<SwipeableMethods | null>;
+
 interface SwipeFrameProps {
-  ref: RefObject<SwipeableMethods | null>;
+  ref: Closable;
   isOpen: boolean;
   onToggle(isOpen: boolean): void;
 }
@@ -44,7 +47,10 @@ function SwipeFrameView({ref, isOpen, onToggle}: SwipeFrameProps): ReactNode {
 
 const SwipeFrame = memo(SwipeFrameView);
 
-function TicketRowView(row: RowFacts): ReactNode {
+function TicketRowView({
+  onSwipe,
+  ...row
+}: RowFacts & {onSwipe(frame: Closable): void}): ReactNode {
   const frame = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
   const shownId = useRef(row.item.id);
@@ -59,8 +65,15 @@ function TicketRowView(row: RowFacts): ReactNode {
     shownId.current = row.item.id;
   }, [isOpen, row.item.id]);
 
+  useEffect(() => {
+    if (isOpen) {
+      onSwipe(frame);
+    }
+  }, [isOpen, onSwipe]);
+
+  const close = (): void => frame.current?.close();
   return (
-    <RowContext value={row}>
+    <RowContext value={isOpen ? {...row, onOpen: close} : row}>
       <SwipeFrame ref={frame} isOpen={isOpen} onToggle={setIsOpen} />
     </RowContext>
   );

@@ -74,6 +74,8 @@ test('one row is open at a time, and a tap closes it', async ({
   const {x, y} = await deleteButtons.boundingBox();
   await page.mouse.click(x - 200, y + 30);
   await expect(deleteButtons).toHaveCount(0);
+  await holder.tap('Gift card');
+  await expect(holder.control('Gift card', 'heading')).toBeVisible();
 });
 
 test('a long ledger mounts only the rows near the screen, and reaches later ones', async ({

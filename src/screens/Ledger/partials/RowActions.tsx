@@ -31,6 +31,7 @@ export function RowActions({onChosen}: {onChosen(): void}): ReactNode {
       key={name}
       accessible
       role="button"
+      // On a phone this button ignores aria-label.
       accessibilityLabel={label}
       activeOpacity={layout.pressed.opacity}
       onPress={() => {

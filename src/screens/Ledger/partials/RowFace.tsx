@@ -1,7 +1,6 @@
 import {useContext, type ReactNode} from 'react';
-import {Touchable} from 'react-native-gesture-handler';
+import {Tappable} from '@components/atoms';
 import {Ticket} from '@components/molecules';
-import {layout} from '@constants/theme';
 import {useFormat} from '@store/useFormat';
 import {READER_ACTIONS} from './RowActions';
 import {RowContext} from './rowContext';
@@ -18,20 +17,16 @@ export function RowFace(): ReactNode {
   const countdown = format.countdown(item.expiresOn);
 
   return (
-    // React Native's Pressable would also fire after a swipe. On a phone this one ignores aria-label.
-    <Touchable
-      accessible
-      role="button"
-      accessibilityLabel={[title, merchant, amount, countdown.text]
+    <Tappable
+      label={[title, merchant, amount, countdown.text]
         .filter(Boolean)
         .join(', ')}
       accessibilityActions={READER_ACTIONS}
       onAccessibilityAction={({nativeEvent}) =>
         onAction(nativeEvent.actionName, item)
       }
-      activeOpacity={layout.pressed.opacity}
       onPress={() => onOpen(item)}>
       <Ticket {...{kind, title, amount}} detail={merchant} stub={countdown} />
-    </Touchable>
+    </Tappable>
   );
 }

@@ -71,9 +71,10 @@ function TicketRowView({
     }
   }, [isOpen, onSwipe]);
 
-  const close = (): void => frame.current?.close();
+  // A tap on an open row only closes it, and in a browser the end of a swipe counts as a press.
+  const onOpen = isOpen ? () => {} : row.onOpen;
   return (
-    <RowContext value={isOpen ? {...row, onOpen: close} : row}>
+    <RowContext value={{...row, onOpen}}>
       <SwipeFrame ref={frame} isOpen={isOpen} onToggle={setIsOpen} />
     </RowContext>
   );

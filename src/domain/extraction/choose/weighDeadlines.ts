@@ -99,14 +99,15 @@ function weigh(
 
 /** "Before May 1" may or may not allow May 1, and 12:00 AM on that day does not. */
 function readingsOf({value, before, after}: Mention<ReadDate>): ReadDate {
-  const dayBefore = addDays(value.day, -1);
   if (value.otherReading) {
     return value;
   }
   if (FIRST_MINUTE.test(`${before}|${after}`)) {
-    return {...value, day: dayBefore, otherReading: value.day};
+    return {...value, day: addDays(value.day, -1), otherReading: value.day};
   }
-  return BEFORE.test(before) ? {...value, otherReading: dayBefore} : value;
+  return BEFORE.test(before)
+    ? {...value, otherReading: addDays(value.day, -1)}
+    : value;
 }
 
 function statedDeadlines(

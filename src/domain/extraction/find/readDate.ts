@@ -1,4 +1,4 @@
-import {casual} from 'chrono-node/en';
+import {casual, strict} from 'chrono-node/en';
 import {addDays, dayOf, dayParts, isDay, type Day} from '../../days';
 import type {DateOrder} from './dateOrder';
 import type {WrittenDate} from './writtenDates';
@@ -32,7 +32,9 @@ function askChrono(
   {writtenOn}: DateSetting,
 ): DateParts | undefined {
   const {year, month, date} = dayParts(writtenOn);
-  const [result] = casual.parse(text, new Date(year, month - 1, date, 12), {
+  // The strict reader tries fewer patterns, and is enough for a date with its year.
+  const reader = /\d{4}/.test(text) ? strict : casual;
+  const [result] = reader.parse(text, new Date(year, month - 1, date, 12), {
     forwardDate: true,
   });
   const parts = result?.end ?? result?.start;

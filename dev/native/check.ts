@@ -5,7 +5,7 @@ import path from 'node:path';
 import {bundle, compile} from './bundle';
 import {NATIVE_LIBRARIES, autolinkingFaults, codegenFaults} from './linking';
 import {inMegabytes, releaseFaults} from './releaseRules';
-import {PLATFORMS, type PhonePlatform} from './tools';
+import {HAS_HERMESC, PLATFORMS, type PhonePlatform} from './tools';
 
 const DEV_ENTRY = 'dev/native/index.js';
 const PRETEND_STORE = 'dev/standIns/pretendStore.ts';
@@ -13,9 +13,12 @@ const PRETEND_STORE = 'dev/standIns/pretendStore.ts';
 function faultsOf(platform: PhonePlatform, folder: string): string[] {
   const release = path.join(folder, 'release.js');
   const sources = bundle('index.js', platform, release);
-  const bytes = compile(release);
+  const bytes = HAS_HERMESC ? compile(release) : 0;
+  const size = HAS_HERMESC
+    ? `${inMegabytes(bytes)} of bytecode`
+    : `bytecode NOT CHECKED (no hermesc for ${process.arch})`;
   console.log(
-    `${platform}: ${inMegabytes(bytes)} of bytecode, ${sources.length} modules, ${NATIVE_LIBRARIES.length} native libraries`,
+    `${platform}: ${size}, ${sources.length} modules, ${NATIVE_LIBRARIES.length} native libraries`,
   );
   const devSources = bundle(DEV_ENTRY, platform, path.join(folder, 'dev.js'));
   return [

@@ -13,6 +13,10 @@ const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/** React Native's Linux build of it is for x86-64 alone. */
+export const HAS_HERMESC =
+  process.platform !== 'linux' || process.arch === 'x64';
+
 /** Gives what the program printed. A failure throws, with its error output. */
 const run = (program: string, args: string[]): string =>
   execFileSync(program, args, {

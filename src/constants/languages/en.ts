@@ -36,7 +36,7 @@ const kinds: Record<
   },
   fsa: {
     name: 'FSA balance',
-    blurb: 'Spend by year end',
+    blurb: 'Spend by plan year end',
     noun: 'FSA balance',
     hint: 'Often December 31. Your plan may give you until March 15, or carry some over. Check with your employer.',
   },

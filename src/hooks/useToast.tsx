@@ -19,7 +19,7 @@ interface ShownToast extends ToastMessage {
   dismiss(): void;
 }
 
-/** Null clears the one on show. */
+/** Null clears the plain message on show. */
 type ShowToast = (toast: ToastMessage | null) => void;
 
 const READING_MS = 4000;

@@ -117,6 +117,7 @@ export function periodStarts(
   today: Day,
 ): (period: Mention<Period>) => PeriodStart {
   const eventDays = daysOfEvents(dates, today);
+  const past = dates.filter(({value}) => value.day <= today);
   const isDelivered = passages.some(({text}) => DELIVERED.occurIn(text));
   const dayOfAny = (labels: DateLabel[]): Day | undefined =>
     labels.map(label => eventDays.get(label)).find(Boolean);
@@ -148,7 +149,6 @@ export function periodStarts(
     if (event) {
       return startOf(event);
     }
-    const past = dates.filter(({value}) => value.day <= today);
     if (OTHER_EVENT.test(start)) {
       // "60 days from the fitting" must not be counted from the mail, which comes later.
       const words = firstClause(start).match(TELLING_WORDS) ?? [];

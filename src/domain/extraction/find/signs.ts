@@ -1,4 +1,4 @@
-import {WORDLIKE_CODES} from '../cues/currencySigns';
+import {ALSO_WRITTEN_AS_DOLLARS, WORDLIKE_CODES} from '../cues/currencySigns';
 import {currenciesOf} from './currency';
 
 interface Sign {
@@ -33,7 +33,7 @@ const isWord = (sign: string, written: string, digits: string): boolean =>
   (WORDLIKE_CODES.includes(sign.toUpperCase()) &&
     (sign !== sign.toUpperCase() ||
       digits.length < 3 ||
-      (sign !== 'COP' && /[$£€¥]/.test(written))));
+      (!ALSO_WRITTEN_AS_DOLLARS.includes(sign) && /[$£€¥]/.test(written))));
 
 function readSign(text: string, shapes: RegExp[], digits: string): Sign | null {
   for (const shape of shapes) {
